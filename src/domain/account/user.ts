@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema } from '../common/input';
-import { idSchema, instantSchema, type RecordOf } from '../common/records';
+import { defineCollection, idSchema, instantSchema, type RecordOf } from '../common/records';
 
 export const roleSchema = z.enum(['player', 'coach', 'parent', 'director']);
 export type Role = z.infer<typeof roleSchema>;
@@ -64,3 +64,5 @@ export function buildNewUser(
 export function isStaffRole(role: Role): boolean {
   return role === 'coach' || role === 'director';
 }
+
+export const usersCollection = defineCollection('users', userSchema);

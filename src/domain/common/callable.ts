@@ -8,14 +8,17 @@ export interface Callable<
   name: string;
   request: Request;
   response: Response;
+  /** Overrides the client's default timeout. */
+  timeoutMs?: number;
 }
 
 export function defineCallable<Request extends z.ZodType, Response extends z.ZodType>(
   name: string,
   request: Request,
   response: Response,
+  timeoutMs?: number,
 ): Callable<Request, Response> {
-  return { name, request, response };
+  return { name, request, response, timeoutMs };
 }
 
 export const emptySchema = z.object({});

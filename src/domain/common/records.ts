@@ -32,3 +32,30 @@ export function groupByKey<Item, Key>(
   }
   return groups;
 }
+
+export interface Collection<Fields> {
+  name: string;
+  schema: z.ZodType<Fields>;
+}
+
+export function defineCollection<Fields>(
+  name: string,
+  schema: z.ZodType<Fields>,
+): Collection<Fields> {
+  return { name, schema };
+}
+
+/** Returns null for a malformed document, so that one such document does not fail its query. */
+export function parseRecord<Fields>(
+  collection: Collection<Fields>,
+  id: string,
+  fields: unknown,
+): WithId<Fields> | null {
+  const result = collection.schema.safeParse(fields);
+  if (!result.success) {
+    const fieldPaths = result.error.issues.map(issue => issue.path.join('.')).join(', ');
+    console.warn(`Skipped ${collection.name}/${id}: invalid fields ${fieldPaths}`);
+    return null;
+  }
+  return { ...result.data, id };
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dateKeySchema } from '../common/dates';
-import { idSchema, instantSchema, type RecordOf } from '../common/records';
+import { defineCollection, idSchema, instantSchema, type RecordOf } from '../common/records';
 
 /** `biometricDays/{playerId}_{date}`. */
 export const biometricDaySchema = z.object({
@@ -29,3 +29,6 @@ export const healthSyncSchema = z.object({
   earliestChangedDate: dateKeySchema,
   updatedAt: instantSchema,
 });
+
+export const biometricDaysCollection = defineCollection('biometricDays', biometricDaySchema);
+export const healthSyncsCollection = defineCollection('healthSyncs', healthSyncSchema);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { dateKeySchema } from '../common/dates';
 import { createTextSchema } from '../common/input';
-import { idSchema, instantSchema, type RecordOf } from '../common/records';
+import { defineCollection, idSchema, instantSchema, type RecordOf } from '../common/records';
 
 /** `injuryAlerts/{playerId}_{suffix}`. */
 export const injuryAlertSchema = z.object({
@@ -17,3 +17,5 @@ export const injuryAlertSchema = z.object({
   updatedAt: instantSchema,
 });
 export type InjuryAlert = RecordOf<typeof injuryAlertSchema>;
+
+export const injuryAlertsCollection = defineCollection('injuryAlerts', injuryAlertSchema);

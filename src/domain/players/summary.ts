@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { type UserFields, userSchema } from '../account/user';
-import { idSchema, type RecordOf } from '../common/records';
+import { defineCollection, idSchema, type RecordOf } from '../common/records';
 import { injuryAlertSchema } from '../injuries/schemas';
 import { dayStatusSchema } from '../readiness/schemas';
 import { competitionSchema } from '../training/schemas';
@@ -53,3 +53,5 @@ export function buildInitialSummary(
     revision: 0,
   };
 }
+
+export const playerSummariesCollection = defineCollection('playerSummaries', playerSummarySchema);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { dateKeySchema } from '../common/dates';
 import { createTextSchema } from '../common/input';
-import { idSchema, instantSchema, type RecordOf } from '../common/records';
+import { defineCollection, idSchema, instantSchema, type RecordOf } from '../common/records';
 
 const sliderValueSchema = z.int().min(1).max(5);
 
@@ -43,3 +43,5 @@ export const dayStatusSchema = z.object({
   evidence: z.array(z.string()),
 });
 export type DayStatus = z.infer<typeof dayStatusSchema>;
+
+export const wellnessLogsCollection = defineCollection('wellnessLogs', wellnessLogSchema);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { dateKeySchema, timeOfDaySchema } from '../common/dates';
 import { createTextSchema } from '../common/input';
-import { idSchema, instantSchema, type RecordOf } from '../common/records';
+import { defineCollection, idSchema, instantSchema, type RecordOf } from '../common/records';
 
 export const sessionTypeSchema = z.enum(['court', 'gym', 'match', 'recovery']);
 export type SessionType = z.infer<typeof sessionTypeSchema>;
@@ -56,3 +56,7 @@ export const competitionSchema = z.object({
   updatedAt: instantSchema,
 });
 export type Competition = RecordOf<typeof competitionSchema>;
+
+export const sessionsCollection = defineCollection('sessions', sessionSchema);
+export const skippedSessionsCollection = defineCollection('skippedSessions', skippedSessionSchema);
+export const competitionsCollection = defineCollection('competitions', competitionSchema);

@@ -1,0 +1,10 @@
+import type { QuerySpec } from '../domain/offline/query';
+import { playerSummariesCollection, type PlayerSummary } from '../domain/players/summary';
+
+export function buildViewablePlayersQuery(viewerId: string): QuerySpec<Omit<PlayerSummary, 'id'>> {
+  return {
+    collection: playerSummariesCollection,
+    cacheName: 'viewable',
+    filters: [['viewerIds', 'array-contains', viewerId]],
+  };
+}
