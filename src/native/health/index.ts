@@ -1,0 +1,5 @@
+import type { HealthServices } from '../../services/health';
+
+export function createNativeHealthServices(): HealthServices {
+  return {};
+}

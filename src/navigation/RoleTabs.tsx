@@ -1,0 +1,85 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconSource } from '../components/ui';
+import type { Role } from '../domain/account/user';
+import { useCurrentUser } from '../hooks/common/useUser';
+import type { TabRootName } from '../routes';
+import { colors, spacing, textVariants } from '../theme';
+import { FEATURES } from './features';
+import { renderFeatureScreens, Stack, STACK_PROPS } from './stack';
+
+const TAB_BAR_HEIGHT = 60;
+const STAFF_TABS: TabRootName[] = ['Dashboard', 'Roster', 'Video', 'Ask', 'Profile'];
+
+const TABS_BY_ROLE: Record<Role, TabRootName[]> = {
+  player: ['Today', 'Training', 'Video', 'Ask', 'Profile'],
+  parent: ['Child', 'Assessments', 'Ask', 'Profile'],
+  coach: STAFF_TABS,
+  director: STAFF_TABS,
+};
+
+const TAB_ICONS: Record<TabRootName, IconSource> = {
+  Today: 'gauge',
+  Training: 'calendar',
+  Video: 'video',
+  Ask: 'chat',
+  Profile: 'person',
+  Dashboard: 'dashboard',
+  Roster: 'people',
+  Child: 'heart',
+  Assessments: 'clipboard',
+};
+
+const Tabs = createBottomTabNavigator();
+
+function getTabOptions(name: TabRootName): BottomTabNavigationOptions {
+  return {
+    title: name,
+    tabBarAccessibilityLabel: name,
+    tabBarIcon: ({ focused }) => (
+      <Icon icon={TAB_ICONS[name]} size={24} color={focused ? 'accent' : 'textMuted'} />
+    ),
+  };
+}
+
+export function RoleTabs(): ReactNode {
+  const { role } = useCurrentUser();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: textVariants.micro,
+        tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+      }}
+    >
+      {TABS_BY_ROLE[role]
+        .filter(name => FEATURES.some(feature => feature.screens?.[name]))
+        .map(name => (
+          <Tabs.Screen key={name} name={`${name}Tab`} options={getTabOptions(name)}>
+            {() => (
+              <Stack.Navigator {...STACK_PROPS} initialRouteName={name}>
+                {renderFeatureScreens('screens')}
+              </Stack.Navigator>
+            )}
+          </Tabs.Screen>
+        ))}
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabBar: {
+    paddingTop: spacing.xs,
+    backgroundColor: colors.background,
+    borderTopColor: colors.borderStrong,
+  },
+});
