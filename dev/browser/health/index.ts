@@ -1,0 +1,5 @@
+import type { HealthServices } from '../../../src/services/health';
+
+export function createBrowserHealthServices(): HealthServices {
+  return {};
+}

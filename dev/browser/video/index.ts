@@ -1,0 +1,5 @@
+import type { VideoServices } from '../../../src/services/video';
+
+export function createBrowserVideoServices(): VideoServices {
+  return {};
+}

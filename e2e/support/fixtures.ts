@@ -1,0 +1,44 @@
+import { test as baseTest, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import type { TestAccount } from '../../dev/testing/accounts';
+
+interface OpenAppOptions extends BrowserContextOptions {
+  /** Initial values of the preview panel's switches, by setting name. */
+  devSettings?: Record<string, string>;
+  /** Starts the page's clock at this time. `page.clock` then controls it. */
+  time?: Date | string | number;
+}
+
+type OpenApp = (
+  account: Pick<TestAccount, 'email'> | null,
+  options?: OpenAppOptions,
+) => Promise<Page>;
+
+/** `openApp` starts the app on a separate device. An uncaught error on any device fails the test. */
+export const test = baseTest.extend<{ openApp: OpenApp }>({
+  openApp: async ({ browser, baseURL }, provideFixture) => {
+    const pages: Page[] = [];
+    const pageErrors: Error[] = [];
+    await provideFixture(async (account, { devSettings = {}, time, ...contextOptions } = {}) => {
+      const localStorage = Object.entries(devSettings).map(([name, value]) => ({
+        name: `dev:${name}`,
+        value,
+      }));
+      const context = await browser.newContext({
+        ...contextOptions,
+        storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
+      });
+      const page = await context.newPage();
+      pages.push(page);
+      page.on('pageerror', error => pageErrors.push(error));
+      if (time !== undefined) {
+        await page.clock.install({ time });
+      }
+      await page.goto(`/app.html${account ? `?account=${encodeURIComponent(account.email)}` : ''}`);
+      return page;
+    });
+    await Promise.all(pages.map(page => page.context().close()));
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+export { expect };
