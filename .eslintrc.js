@@ -50,6 +50,7 @@ module.exports = {
     ],
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.ts', '*.tsx'],
       excludedFiles: TEST_FILES,

@@ -1,9 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { DEV_BASE_PORT, LOOPBACK_HOST } from './config';
 
-const port = Number(process.env.RALLYFORM_PORT ?? DEV_BASE_PORT);
+const port = Number(process.env.RALLYFORM_PORT);
 const resolvePath = (relativePath: string): string =>
   fileURLToPath(new URL(relativePath, import.meta.url));
 
@@ -11,7 +10,7 @@ const resolvePath = (relativePath: string): string =>
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 // react-native-progress publishes JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
-const serverOptions = { host: LOOPBACK_HOST, port, strictPort: true };
+const serverOptions = { host: '127.0.0.1', port, strictPort: true };
 
 export default defineConfig(({ mode }) => ({
   root: resolvePath('browser'),

@@ -6,12 +6,12 @@ import { DEMO_PASSWORD, LOOPBACK_HOST } from '../config';
 import { createEmulatorBackend } from '../emulatorBackend';
 import { createBrowserAccountServices } from './account';
 import { createBrowserCoreServices } from './core';
-import { interceptFetch } from './core/fakeNetwork';
+import { interceptRequests } from './core/fakeNetwork';
 import { createBrowserHealthServices } from './health';
 import { PORTS } from './ports';
 import { createBrowserVideoServices } from './video';
 
-interceptFetch();
+interceptRequests();
 const backend = createEmulatorBackend(LOOPBACK_HOST, PORTS, browserLocalPersistence);
 
 const services: Services = {

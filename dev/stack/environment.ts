@@ -22,6 +22,7 @@ export function getStackDirectory(): string {
 export function applyEmulatorEnvironment(): void {
   const ports = getStackPorts();
   Object.assign(process.env, {
+    RALLYFORM_PORT: ports.preview,
     METADATA_SERVER_DETECTION: 'none',
     GCLOUD_PROJECT: PROJECT_ID,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,

@@ -22,8 +22,7 @@ export async function applyNetworkSetting(): Promise<void> {
   }
 }
 
-/** Applies the setting below the Firebase SDK, so that its real failure paths run. */
-export function interceptFetch(): void {
+function interceptFetch(): void {
   const sendRequest = window.fetch.bind(window);
   let connection = new AbortController();
   networkSetting.subscribe(() => {
@@ -40,6 +39,31 @@ export function interceptFetch(): void {
     const request = new Request(input, init);
     return sendRequest(request, { signal: AbortSignal.any([request.signal, connection.signal]) });
   };
+}
+
+function interceptXmlHttpRequest(): void {
+  const sendRequest = XMLHttpRequest.prototype.send;
+  XMLHttpRequest.prototype.send = function sendWithSetting(body) {
+    const sendUnlessAborted = (isOffline: boolean): void => {
+      if (this.readyState === XMLHttpRequest.OPENED) {
+        if (isOffline) {
+          // An unregistered blob URL produces a real network error without any request.
+          this.open('GET', `blob:${location.origin}/offline`);
+        }
+        sendRequest.call(this, body);
+      }
+    };
+    applyNetworkSetting().then(
+      () => sendUnlessAborted(false),
+      () => sendUnlessAborted(true),
+    );
+  };
+}
+
+/** Applies the setting below the Firebase SDK, so that its real failure paths run. */
+export function interceptRequests(): void {
+  interceptFetch();
+  interceptXmlHttpRequest();
 }
 
 export const fakeNetworkMonitor: NetworkMonitor = {
