@@ -60,6 +60,13 @@ const BASE_DOCUMENTS = {
   ...Object.fromEntries(
     Object.keys(ACTOR_ROLES).map(actor => [`users/${actor}`, buildActorUser(actor)]),
   ),
+  'groups/group': {
+    academyId: 'academy',
+    name: 'Group',
+    coachIds: ['coach'],
+    playerIds: ['player', 'teammate'],
+    staffIds: STAFF,
+  },
   'playerSummaries/player': buildActorSummary('player', 'group', VIEWERS, STAFF),
   'playerSummaries/teammate': buildActorSummary('teammate', 'group', ['teammate', ...STAFF], STAFF),
 };

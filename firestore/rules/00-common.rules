@@ -30,6 +30,11 @@
       return request.auth != null && request.auth.uid in getSummary(playerId).staffIds;
     }
 
+    function isGroupStaff(groupId) {
+      return request.auth != null
+        && request.auth.uid in get(/databases/$(database)/documents/groups/$(groupId)).data.staffIds;
+    }
+
     // Ids have the form {scopeId}_{suffix}, so `get` is authorized for missing documents too.
     function getScopeId(id) {
       return id.split('_')[0];

@@ -55,3 +55,7 @@
       allow create, update: if isOwnPlayerWrite(id) && isValidCompetition(request.resource.data);
       allow delete: if isActivePlayer(getScopeId(id));
     }
+
+    match /groupPlans/{id} {
+      allow list: if isGroupStaff(resource.data.groupId);
+    }

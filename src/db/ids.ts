@@ -1,7 +1,11 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { buildScopedId } from '../domain/common/records';
 
-/** Generates a document id on the device, so that a replayed write cannot create a duplicate. */
+/** Generates an alphanumeric id on the device, so that a replayed write cannot create a duplicate. */
+export function generateId(): string {
+  return nanoid(16).replace(/[_-]/g, '0');
+}
+
 export function generateScopedId(scopeId: string): string {
-  return buildScopedId(scopeId, nanoid(16).replace(/[_-]/g, '0'));
+  return buildScopedId(scopeId, generateId());
 }

@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../core/handlers';
+import { deletePlanHandler, savePlansHandler } from './staffPlans';
 
-export const trainingFeature: ServerFeature = { handlers: [] };
+export const trainingFeature: ServerFeature = { handlers: [savePlansHandler, deletePlanHandler] };

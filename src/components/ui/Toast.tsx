@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing, tones } from '../../theme';
 import { AppText } from './AppText';
 
-const TOAST_DURATION_MS = 2500;
+const TOAST_DURATION_MS = 2000;
+/** Clears the tab bar and a screen's footer. */
+const BOTTOM_OFFSET = 148;
 
 const ToastContext = createContext<(message: string) => void>(() => {});
 
@@ -29,7 +31,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View role="status" style={[styles.toast, { top: insets.top + spacing.md }]}>
+        <View role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
           <AppText variant="bodyStrong" isCentered>
             {toast.message}
           </AppText>

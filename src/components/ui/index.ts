@@ -6,6 +6,7 @@ export * from './Card';
 export * from './Choice';
 export * from './DateTimeField';
 export * from './DiscardGuard';
+export * from './EditorScreen';
 export * from './EmptyState';
 export * from './Field';
 export * from './Form';

@@ -4,6 +4,8 @@ import { z } from 'zod';
 export type WithId<Fields> = Fields & { id: string };
 export type RecordOf<Schema extends z.ZodType> = WithId<z.output<Schema>>;
 
+export type FieldsOf<Item> = Omit<Item, 'id'>;
+
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
 /** Epoch milliseconds. Every stored instant has this form, so records are plain JSON. */
 export const instantSchema = z.int().nonnegative();
@@ -14,6 +16,10 @@ export const instantSchema = z.int().nonnegative();
  */
 export function buildScopedId(scopeId: string, suffix: string): string {
   return `${scopeId}_${suffix}`;
+}
+
+export function getIdSuffix(scopedId: string): string {
+  return scopedId.slice(scopedId.indexOf('_') + 1);
 }
 
 export function groupByKey<Item, Key>(

@@ -36,6 +36,19 @@ export const sessionSchema = z.object({
 });
 export type Session = RecordOf<typeof sessionSchema>;
 
+/** What a person enters about a session. */
+export const sessionDetailsSchema = sessionSchema.pick({
+  date: true,
+  type: true,
+  startTime: true,
+  durationMin: true,
+  rpe: true,
+});
+export type SessionDetails = z.infer<typeof sessionDetailsSchema>;
+
+/** `groupPlans/{groupId}_{planId}`. Each player of the group gets `sessions/{playerId}_{planId}`. */
+export const groupPlanSchema = sessionDetailsSchema.extend({ groupId: idSchema });
+
 /** `skippedSessions/{sourceId}`: the player did not play a planned session or competition day. */
 export const skippedSessionSchema = z.object({
   playerId: idSchema,
@@ -60,3 +73,4 @@ export type Competition = RecordOf<typeof competitionSchema>;
 export const sessionsCollection = defineCollection('sessions', sessionSchema);
 export const skippedSessionsCollection = defineCollection('skippedSessions', skippedSessionSchema);
 export const competitionsCollection = defineCollection('competitions', competitionSchema);
+export const groupPlansCollection = defineCollection('groupPlans', groupPlanSchema);
