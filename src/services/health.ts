@@ -1,1 +1,5 @@
-export interface HealthServices {}
+import type { ReminderScheduler } from './reminders';
+
+export interface HealthServices {
+  reminderScheduler: ReminderScheduler;
+}

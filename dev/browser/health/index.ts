@@ -1,5 +1,9 @@
 import type { HealthServices } from '../../../src/services/health';
+import { fakeReminderScheduler } from '../reminders/fakeReminderScheduler';
+import { notificationPermissionSetting } from '../reminders/settings';
+import { simulateForegroundReturn } from './fakeSystemDialog';
 
 export function createBrowserHealthServices(): HealthServices {
-  return {};
+  notificationPermissionSetting.subscribe(simulateForegroundReturn);
+  return { reminderScheduler: fakeReminderScheduler };
 }

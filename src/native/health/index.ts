@@ -1,5 +1,6 @@
 import type { HealthServices } from '../../services/health';
+import { createNotifeeScheduler } from '../reminders/notifeeScheduler';
 
 export function createNativeHealthServices(): HealthServices {
-  return {};
+  return { reminderScheduler: createNotifeeScheduler() };
 }
