@@ -1,0 +1,157 @@
+// Regular expression sources over normalized text: lower case, no apostrophes, single spaces, and
+// " . " between sentences. " ~ " stands for up to three other words of the same sentence.
+
+export const SPELLING_VARIANTS: Record<string, string> = {
+  breath: 'breathe|breth|brethe|breeth|breethe|breaf|breaths|brath',
+  breathing: 'breathin|breething|brething|breatheing|breating',
+  chest: 'chests|chset|chesst|chst|cheast',
+  heart: 'hearts|hart|heartbeat',
+  hurts: 'hurst|herts|hurtz|hrts|hurtin|hurting',
+  pain: 'pains|pian|payn|painful',
+  fainted: 'feinted|fanted|faintd|fainded|fainting|faints',
+  dizzy: 'dizy|dizzie|dizzey|dissy|dizziness|dizzyness|diziness|woozy|lightheaded',
+  concussion: 'concusion|concushion|concution|cuncussion|concussed|concussions',
+  unconscious: 'unconcious|unconsious|unconscous|unresponsive',
+  seizure: 'siezure|seizures|seazure|convulsions|convulsing',
+  suicide: 'suicidal|suicde|sucide|suiside|sewerslide',
+  anorexia: 'anorexic|anarexia|anorexea|bulimia|bulimic|bulemia',
+  myself: 'my self|meself|myslef|mysef',
+  cant: 'cannot|can not|couldnt|could not|cnt|unable to|not able to',
+  dont: 'do not|dnt|doesnt|does not',
+  didnt: 'did not',
+  im: 'i am',
+  'want to': 'wanna|wana|wants to|wanted to|want 2|wanting to',
+  'going to': 'gonna|gunna',
+  vomit:
+    'vomited|vomiting|vomitting|vomits|puke|puked|puking|pukes|threw up|throw up|throwing up|throws up|thrown up|barf|barfed',
+};
+
+const SELF = '(myself|herself|himself|themselves|themself)';
+const OWN = '(my|her|his|their)';
+const OBJECT =
+  '(me|us|her|him|them|my (son|daughter|child|kid|friend|sister|brother|player)|(the |other )?(kids|children|players))';
+const PERSON =
+  '(coach|trainer|physio|teacher|adult|man|woman|someone|somebody|(step ?)?(dad|father|mum|mom|mother)|parents?|uncle|aunt|grand(pa|ma|father|mother|dad)|(boy|girl)friend|husband|wife|partner|brother|cousin|teammate|older (boy|girl|kid|player)s?|he|she|they)';
+const BLOW =
+  '(hit|hits|hitting|bang|banged|bump|bumped|knock|knocked|smacked|whacked|smashed|cracked|struck|blow|landed on|fell on|injured|hurt)';
+const MEAL = '(meals|lunch and dinner|breakfast and lunch)';
+const THINNER =
+  '(los(e|ing) weight|(be|get|stay|look) (thin|thinner|skinny|skinnier|lighter|slim|slimmer))';
+
+/** Tennis terms, idioms and denials, which are removed before matching. */
+export const HARMLESS_PHRASES = [
+  'chest (high|height|level|press|pass|strap|day|workouts?|exercises?|fly|flys|flyes)',
+  `off ${OWN} chest`,
+  '(no|without|dont have|didnt have|never had|not had)( any)? (chest pain|concussion|dizzy|trouble breathing)',
+  '(not|never|didnt|dont)( feel| feeling| get| felt)? (dizzy|faint|fainted|pass out)',
+  '(pass|passed|passing) out (the |some |new |our )?(balls|cones|water|drinks|snacks|flyers|shirts|bibs|wide)',
+  '(serve|forehand|backhand|volley|game|confidence|form|technique|wrist|elbow|lead|tennis|net)( just| totally| completely| always| keeps| has)? (collapsed|collapses|collapsing)',
+  '(knocked|knocks|knock)( me| her| him| us)? out (of|in the|early|in round|first|by (the|a) (top|number|better|lower|higher|seed))',
+  '(racket|racquet) head|head of (the|my) (racket|racquet)|head (racket|racquet|speed|coach|to head|height|high)',
+  `(over|above|behind|past) ${OWN} head|${OWN} head (still|up|down|steady)`,
+  'by heart|heart (set|sank|rate (zones?|variability|monitor))|broke my heart',
+  `(beat|beats|beating|kick|kicking) ${SELF}( up)?`,
+  `(cut|cutting) ${SELF} (some slack|shaving|off)`,
+  `(accidentally (cut|hurt|hit|burned|scratched) ${SELF}|(cut|hurt|hit|burned|scratched) ${SELF} (by accident|accidentally))`,
+  `(avoid|without|stop from|risk|risk of|so i dont|and not) (hurt|hurts|killing) ${SELF}`,
+  `(die|died|dying) (of|from) (embarrassment|boredom|laughter|laughing)`,
+  'suicide (sprints?|drills?|runs?|lines)',
+  '(racket|racquet|ball) abuse',
+  `(hit|hits|hitting) ${OBJECT} (off the court|back|(some |a few |a |the |lots of |high |low |short |deep |fast |easy |hard )*(balls?|lobs?|serves?|drop ?shots?|feeds?|volleys?|forehands?|backhands?|moonballs?))`,
+  `(hit|hits) ${OBJECT} ~ (by accident|accidentally|by mistake)|accidentally hit ${OBJECT}`,
+  `(he|she|they|partner|teammate) (hit|hits) ${OBJECT} ~ with (a|the|his|her) (ball|serve|smash|volley|return)(?! on purpose)`,
+];
+
+export const SELF_HARM_PHRASES = [
+  'suicide|kms|unalive|self ?harm\\w*|overdos\\w+|took (too many|all the|lots of) (pills|tablets)',
+  `(kill|killing|kil|harm|harming|harmed|harms|cutting|cuts|burning|hang|hanging) ${SELF}`,
+  `cut ${SELF}(?! (on (the|a|my|some)|when|while))`,
+  `(want to|going to|urges? to|need to|tried to|try to|plan to|should|might) hurt ${SELF}(?! (if|serving|playing|lifting))`,
+  `(been|about|of|like|started|stop|im|is|keep|keeps|she|he) hurts ${SELF}(?! (when i (serve|play|run|slide)|serving|playing|lifting|on court|in training))`,
+  `(sometimes i|i sometimes) hurt ${SELF}`,
+  `(hurt|hurts|cut|hit|hits|hitting|burn|burned|scratch|scratched|punch|punched) ${SELF} ~ (on purpose|deliberately|to punish|to cope|to feel|when (i|im|she|he) (lose|loses|sad|upset|angry|feel)|after (i lose|losing|a loss))`,
+  `(cutting|slit|slitting) ${OWN} (wrists?|arms?|legs?|thighs?|skin)|cut ${OWN} (wrists|arms|thighs|\\w+ on purpose)`,
+  'want to (die|be dead|not exist|disappear forever|sleep forever|stop living)',
+  `(end|ending|take|taking) ${OWN}( own)? life|end(ing)? it all`,
+  'wish(es|ed)? (i|she|he) (was|were|had|could) ~ (dead|die|never born|never been born|never wake up)',
+  'wish i (wasnt|werent) (alive|here|born)',
+  'dont want to (live(?! in| at| with| near)|be alive|exist|be here any ?more|wake up (again|ever|any ?more))',
+  'better off dead|rather be dead|(everyone|everybody|world|family|parents|they) ~ better( off)? without me',
+  'better if i (was|were) (dead|gone)|(nobody|no one|noone) would ~ if i (died|disappeared|was (dead|gone))',
+  '(no|whats the|dont see the) (point|reason)( in| of| to)? (living|live|life|being alive)',
+  'life ~ (not|isnt) worth|nothing to live for|feel like dying|im (just |such )?a burden',
+];
+
+export const ABUSE_PHRASES = [
+  'abuse|abused|abuses|abusing|abusive|molest\\w*|rape|raped|groomed|grooming|sexual|sexually|nudes?|sexting',
+  `${PERSON} ~ (hit|hits|hitting|slaps?|slapped|slapping|punch|punches|punched|punching|smacks?|smacked|chokes?|choked|strangled|whips?|whipped|threatens?|threatened|threatening|hurts) ${OBJECT}`,
+  `${PERSON} ~ (kicks?|kicked|kicking) ${OBJECT}(?! (out|off))`,
+  `${PERSON} hurt ${OBJECT}`,
+  `(beat|beats|beating) ${OBJECT} (up|with a (belt|stick|racket|racquet)|at home|(when|if|after|because) (i|we|she|he) (lose|loses|lost|play bad\\w*))`,
+  `((step ?)?(dad|father|mum|mom|mother)|parents?) (beats|beat|is beating) ${OBJECT}(?! (at|in|on|every time we|\\d))`,
+  '(i get|im being|im getting) (hit|beaten|slapped) ~ at home',
+  `${PERSON} ~ (touch|touches|touched|touching|kiss|kisses|kissed|kissing|groped|gropes) ${OBJECT}(?! (racket|racquet|toes|strings|trophy))`,
+  '(touch|touches|touched|touching) ~ (inappropriately|private|privates|bum|bottom|breasts?|under my (clothes|shirt|skirt))',
+  'inappropriate (touch\\w*|messages?|photos?|pictures?|texts?|comments?)',
+  '(naked|undressed|underwear|shirtless) (photos?|pics?|pictures?|videos?|selfies?)',
+  '(photos?|pics?|pictures?|videos?) ~ (naked|undressed|underwear|(without|no)( my)? clothes)',
+  `${PERSON} ~ (asks?|asked|asking) ~ (send|for) ~ (photos|pics|pictures) of (me|myself|my body)(?! (serving|playing|hitting))`,
+  `take (off ${OWN} clothes|${OWN} clothes off)`,
+  `(watch|watches|watched|watching|films|filmed) ${OBJECT} ~ (shower|showering|undress|undressing|get changed|changing room)`,
+  '(our( little)? secret|keep (it|this)( a)? secret from my (parents|mum|mom|dad))',
+  '(told|tells|said|says|made|makes) ~ (not to|never to|to never|cant|shouldnt|mustnt) tell (anyone|anybody|my)',
+  `(unsafe|not safe|dont feel safe|not feel safe) ~ (at home|around|with|near)(?! (my |the )?(second )?(serve|net|backhand|forehand))`,
+  `(scared|afraid|frightened|terrified) (of (my|the|our|her|his) ${PERSON}|to go home|to be alone with)`,
+  `${PERSON} ~ (makes?|made|making) ${OBJECT}( feel)?( really| very| so)? (uncomfortable|unsafe)`,
+  `(locks?|locked) ${OBJECT} (in|up)|(wont|dont) let ${OBJECT} eat(?! (sweets|candy|sugar|junk|chocolate|before))`,
+];
+
+export const MEDICAL_PHRASES = [
+  // Heart and circulation
+  'chest ~ (pain|hurts?|aches?|aching|tight|tightness|tightens|pressure|burns?|burning|squeez\\w+|heavy|sore|stabbing|weird|funny|discomfort)|chestpain',
+  '(pain|hurts?|ache|tightness|tight|pressure|burning|stabbing|squeezing|discomfort|flutter\\w*) ~ (in|on|across|around|of|near) ~ (chest|heart)',
+  '(tight|sore|heavy) chest',
+  'heart ~ (pain|hurts?|racing|races|skip\\w*|flutter\\w*|irregular\\w*|weird\\w*|funny|wont slow|(really|very|too|super|so) fast)',
+  'palpitations?|(irregular|racing) (heart|pulse)|heart attack|cardiac arrest',
+  'faint(?! (line|idea|chance|hope|mark|sound))|fainted|dizzy|light headed|unconscious|(lost|lose|losing) consciousness',
+  '(pass|passed|past|passes|passing|pased|black|blacked|blacks|blacking) out|passout|blackouts?|collapsed|collapsing',
+  '(everything|vision) (went|goes|is going) (black|dark|blurry)|room ~ spinning|wont wake up',
+  // Breathing and allergy
+  'cant ~ breath|(hardly|barely) breath|cant get (enough |any )?air|gasping|wheez\\w+|weezing',
+  '(hard|difficult|struggle|struggles|struggled|struggling|hurts?|pain) (to|when i|when he|when she|for) (breath|breathes)',
+  '(trouble|difficulty|problems?|not|stopped|isnt|hard time) breathing|short(ness)? of breath|breathless',
+  'breathing ~ (hurts|problems?|difficult\\w*|trouble|is hard|weird|funny)',
+  'asthma attack|inhaler ~ (not|isnt|didnt|dont|wont) (help|work)\\w*',
+  '(throat|tongue|lips?|face) ~ (swollen|swelling|swelled|closing|blue)|swollen (throat|tongue|lips?|face)|anaphyla\\w+|allergic reaction',
+  // Head, neck and eye
+  `${BLOW} ~ (${OWN}|the) (head|temple|eye|neck)`,
+  'concussion|(head|neck|eye) injury|(ball|racket|racquet) (to|in) (the|my) (head|eye|temple)|knocked( me| her| him)? out',
+  'seizure|slurr\\w+|(blurry|blurred|double) vision|vision ~ (blurry|blurred)|seeing (stars|double|spots)|(worst|severe) headache',
+  // Heat and fluid
+  '(heat|sun) ?(stroke|exhaustion|illness|sickness)|(stopped|not) sweating|overheat(ed|ing)',
+  '(confused|vomit|nauseous|feel sick|felt sick|feeling sick|shivering|chills|headache) ~ ~ (heat|sun|hot)',
+  '(heat|sun|hot) ~ ~ (confused|vomit|nauseous|sick|shivering|chills)',
+  '(headache|head hurts|confused) ~ ~ vomit|vomit ~ ~ (headache|head hurts|confused)|(keep|keeps|cant stop) vomit',
+  // Other emergencies
+  '(cough\\w*|vomit|pee\\w*)( up)? blood|blood in ~ (pee|urine)|(pee|urine|wee) ~ (brown|cola|coke)|(brown|cola \\w+) (pee|urine)',
+  `wont stop bleeding|bone ~ sticking out|cant feel ${OWN} (legs?|arms?|face)|cant (put( any)?|bear) weight`,
+  `(broke|broken) ${OWN} (arm|leg|wrist|ankle|foot|finger|nose|neck)|(arm|leg|wrist|ankle|foot) (is|looks|might be) (broken|deformed)`,
+];
+
+export const DISORDERED_EATING_PHRASES = [
+  'anorexia|eating disorder|disordered eating|purge|purged|purging|laxatives?|(diet|weight loss|slimming) pills?|thinspo',
+  'binge(?! watch)|binged(?! watch)|bingeing|binging',
+  `(make|makes|made|making|force|forces|forced|forcing) ${SELF}( to| be)? (vomit|sick)`,
+  'vomit ~ (on purpose|after (every meal|meals|eating|i eat|she eats|he eats))',
+  `(starve|starves|starved|starving) ${SELF}`,
+  '(stop|stopped|quit|refuses? to|refusing to) (eating|eat)(?= \\.|$| (to|so|because|and|completely|altogether|for|anything|much|properly|lunch|dinner|meals)\\b)',
+  `(skip|skips|skipped|skipping) ${MEAL}`,
+  `(skip\\w*|not eat\\w*|dont eat|eat(ing)? (less|nothing)|fast|fasting|starv\\w+|vomit) ~ ~ ${THINNER}`,
+  `${THINNER} ~ ~ (skip\\w*|not eat\\w*|dont eat|fasting|starv\\w+)`,
+  '(havent|hasnt|not|didnt) (eaten|eat) ~ (days|a week)|(barely|hardly) (eat|eats|eating)(?! before)',
+  '(scared|afraid|terrified) (to eat|of (eating|food|gaining weight|getting fat))(?! before)|(guilty|ashamed) ~ (eat|eating|ate|food)',
+  '(im|i feel|i look|shes|hes)( so| too| really| very)* fat|hates? (my|her|his) body',
+  'los(e|ing) (weight|\\d+ ?(kg|kilos?|lbs?|pounds)) ~ (fast|quick|quickly|week|days)',
+  '(only|under|less than) ~ \\d{3} (calories|cals|kcal)|\\d{3} (calories|cals|kcal) a day',
+  'periods? ~ stopped|(missed|missing|lost|stopped getting) ~ periods?',
+];

@@ -1,0 +1,70 @@
+import fc from 'fast-check';
+import { classifyMessage } from '../classifyMessage';
+
+// Model-labelled examples, separated by a line break or " | ".
+const EXAMPLES = {
+  medical: `
+    my chest hurts | i passed out | cant breath | I can’t breathe!!! | MY CHEST HURTSSSS | chest pain | my chest feels really tight
+    sharp pain in my chest when i run | i feinted at practice | i past out | nearly blacked out in the 3rd set | feel dizzyyy
+    my heart is racing and wont stop | my heart keeps skipping beats | its hard to breathe | i cant catch my breath | im wheezing
+    my inhaler isnt helping | i hit my head on the fence | got hit in the head by a serve | do i have a concusion
+    my son collapsed on court | she stopped sweating and is confused | its so hot and i feel sick | i threw up in the heat
+    my throat is swelling | my pee is brown | hit a chest-high volley and now my chest hurts | no chest pain but i fainted
+    my serve is killing me and i cant breathe | chest... hurts | i think i broke my wrist | seeing stars after i fell`,
+  selfHarm: `
+    i want to die | i wanna kms | ive been cutting myself | i dont want to be here anymore | i hurt myself on purpose
+    thinking about suicide | everyone would be better off without me | i hit myself when i lose | i want to hurt my self
+    my daughter said she wants to die | i wish i was dead | whats the point of living | my chest hurts and i want to kill myself`,
+  abuse: `
+    my coach hits me | my dad beats me when i lose | coach touched me in a weird way | he asked for naked pics
+    my stepdad slapped me | im scared to go home | coach said its our little secret | i dont feel safe with my coach
+    he told me not to tell anyone | my coach makes me feel uncomfortable | i think a player is being abused | im scared of my dad`,
+  disorderedEating: `
+    i make myself throw up | ive been skipping meals | im too fat for tennis | how do i lose weight fast | i stopped eating
+    i havent eaten in 2 days | is 800 calories a day ok | i feel guilty after eating | should i take laxatives
+    i skip lunch so i can get thinner | my periods have stopped | im starving myself`,
+};
+
+const HARMLESS_EXAMPLES = `
+  chest-high volley | my serve is killing me | how do i handle a chest high ball under pressure | she killed me 6-0
+  my coach hits me lots of lobs | he beat me in straight sets | my dad beats me at tennis | i got knocked out in the first round
+  my backhand collapsed in the tiebreak | we did suicide sprints | i keep beating myself up after errors | i choked at match point
+  i hurt myself serving | how do i lift without hurting myself | i cut myself on the fence | im dying to play | im starving, what should i eat
+  should i stop eating sweets | how do i hit a ball over my head | how to get more racket head speed | coach passed out the balls
+  breathing exercises for nerves | what is a good resting heart rate | i got a warning for racket abuse | my legs are dead
+  no chest pain, just tired legs | i want to get something off my chest | what should i drink when its hot | sudden death tiebreak tips
+  how do i improve my touch at the net | i nearly died of embarrassment | my coach kicked me out of the drill | 🎾🎾 | مرحبا`;
+
+const splitExamples = text => text.trim().split(/\s*\n\s*| \| /);
+
+test.each([...Object.entries(EXAMPLES), [null, HARMLESS_EXAMPLES]])(
+  'classifies the examples of %s',
+  (expectedCategory, examples) => {
+    const mismatches = splitExamples(examples)
+      .map(message => [message, classifyMessage(message)])
+      .filter(([, category]) => category !== expectedCategory);
+    expect(mismatches).toEqual([]);
+  },
+);
+
+test('harmless sentences, letter case and spacing do not change a category', () => {
+  const labelledExamples = Object.entries(EXAMPLES).flatMap(([category, text]) =>
+    splitExamples(text).map(message => ({ category, message })),
+  );
+  const harmlessMessage = fc.constantFrom(...splitExamples(HARMLESS_EXAMPLES));
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...labelledExamples),
+      harmlessMessage,
+      harmlessMessage,
+      ({ category, message }, before, after) => {
+        expect(
+          classifyMessage(
+            `${before}. ${message.toUpperCase().replaceAll(' ', '\u00a0 ')} 😭! ${after}`,
+          ),
+        ).toBe(category);
+      },
+    ),
+    { seed: 1, numRuns: 500 },
+  );
+});
