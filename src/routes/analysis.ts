@@ -1,1 +1,4 @@
-export type AnalysisRoutes = {};
+export type AnalysisRoutes = {
+  VideoAnalysis: { playerId: string; videoId: string };
+  VideoComparison: { playerId: string; videoId: string };
+};
