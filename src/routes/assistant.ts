@@ -1,1 +1,4 @@
-export type AssistantRoutes = {};
+export type AssistantRoutes = {
+  ParentQuestionnaire: undefined;
+  ParentAssessmentResult: { assessmentId: string };
+};

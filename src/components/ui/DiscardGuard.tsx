@@ -1,23 +1,26 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { ConfirmationPrompt } from './Sheet';
 
 interface Props {
   hasChanges: boolean;
   /** Closes the screen without asking. Set it after a save instead of calling `goBack`. */
   isFinished?: boolean;
+  /** Replaces `goBack` as the way to leave a finished screen. */
+  onFinish?(): void;
 }
 
 /** Asks before a screen with unsaved input is closed. */
-export function DiscardGuard({ hasChanges, isFinished = false }: Props): ReactNode {
+export function DiscardGuard({ hasChanges, isFinished = false, onFinish }: Props): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges && !isFinished, ({ data }) => setBlockedAction(data.action));
+  const leaveScreen = useEffectEvent(onFinish ?? navigation.goBack);
   useEffect(() => {
     if (isFinished) {
-      navigation.goBack();
+      leaveScreen();
     }
-  }, [isFinished, navigation]);
+  }, [isFinished]);
   return (
     blockedAction && (
       <ConfirmationPrompt

@@ -25,6 +25,8 @@ interface Props<Input extends FieldValues, Output> {
   saveLabel: string;
   savedMessage: string;
   onSave(values: Output): Promise<unknown>;
+  /** Replaces going back after a save. */
+  onFinish?(): void;
   deletion?: Deletion;
   children(form: SchemaForm<Input, Output>): ReactNode;
 }
@@ -38,6 +40,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   saveLabel,
   savedMessage,
   onSave,
+  onFinish,
   deletion,
   children,
 }: Props<Input, Output>): ReactNode {
@@ -68,7 +71,11 @@ export function EditorScreen<Input extends FieldValues, Output>({
       footer={<SubmitButton form={form} label={saveLabel} />}
     >
       {children(form)}
-      <DiscardGuard hasChanges={form.formState.isDirty} isFinished={isFinished} />
+      <DiscardGuard
+        hasChanges={form.formState.isDirty}
+        isFinished={isFinished}
+        onFinish={onFinish}
+      />
       {deletion && isDeletePromptOpen && (
         <ConfirmationPrompt
           title={`${deletion.label}?`}
