@@ -1,7 +1,15 @@
     // Shared checks. Anything without a rule is denied.
 
+    // An ID token stays valid for up to an hour after its session is revoked. Once the owner of an
+    // address has verified it, the tokens that were issued before, with email_verified false, fail.
+    function isSignedIn() {
+      return request.auth != null
+        && (request.auth.token.get('email_verified', false)
+          || !exists(/databases/$(database)/documents/emailVerifications/$(request.auth.uid)));
+    }
+
     function isSelf(userId) {
-      return request.auth != null && request.auth.uid == userId;
+      return isSignedIn() && request.auth.uid == userId;
     }
 
     function getCaller() {
@@ -22,16 +30,16 @@
     }
 
     function isViewer(playerId) {
-      return isSelf(playerId)
-        || (request.auth != null && request.auth.uid in getSummary(playerId).viewerIds);
+      return isSignedIn()
+        && (request.auth.uid == playerId || request.auth.uid in getSummary(playerId).viewerIds);
     }
 
     function isStaff(playerId) {
-      return request.auth != null && request.auth.uid in getSummary(playerId).staffIds;
+      return isSignedIn() && request.auth.uid in getSummary(playerId).staffIds;
     }
 
     function isGroupStaff(groupId) {
-      return request.auth != null
+      return isSignedIn()
         && request.auth.uid in get(/databases/$(database)/documents/groups/$(groupId)).data.staffIds;
     }
 
@@ -112,5 +120,5 @@
     }
 
     match /playerSummaries/{playerId} {
-      allow read: if request.auth != null && request.auth.uid in resource.data.viewerIds;
+      allow read: if isSignedIn() && request.auth.uid in resource.data.viewerIds;
     }

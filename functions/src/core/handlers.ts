@@ -1,10 +1,11 @@
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import type { CallableOptions, CallableRequest } from 'firebase-functions/https';
 import type { z } from 'zod';
+import { emailVerificationsCollection } from '../../../src/domain/account/emailVerification';
 import { type Role, type User, usersCollection } from '../../../src/domain/account/user';
 import type { Callable } from '../../../src/domain/common/callable';
 import { createCallError, createRefusal } from './errors';
-import { readRecord } from './firebase';
+import { getDocumentRef, readRecord } from './firebase';
 
 export interface Handler {
   callable: Callable;
@@ -54,11 +55,16 @@ function createHandler<Definition extends Callable, Caller>(
   };
 }
 
-function requireToken(request: CallableRequest): DecodedIdToken {
-  if (!request.auth) {
+/** Rejects the same revoked tokens as `isSignedIn` in the Firestore rules. */
+async function requireToken({ auth }: CallableRequest): Promise<DecodedIdToken> {
+  const isRevoked =
+    auth &&
+    !auth.token.email_verified &&
+    (await getDocumentRef(emailVerificationsCollection, auth.uid).get()).exists;
+  if (!auth || isRevoked) {
     throw createCallError('unauthenticated', 'signedOut', 'Please sign in again.');
   }
-  return { ...request.auth.token, uid: request.auth.uid };
+  return { ...auth.token, uid: auth.uid };
 }
 
 export function createPublicHandler<Definition extends Callable>(
@@ -82,7 +88,7 @@ export function createUserHandler<Definition extends Callable>(
   implementation: Implementation<Definition, User>,
 ): Handler {
   async function requireUser(request: CallableRequest): Promise<User> {
-    const user = await readRecord(usersCollection, requireToken(request).uid);
+    const user = await readRecord(usersCollection, (await requireToken(request)).uid);
     if (!user || user.isDeleting || !roles.includes(user.role)) {
       throw createRefusal('roleNotAllowed', "Your account can't do this.");
     }
