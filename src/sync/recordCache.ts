@@ -22,7 +22,10 @@ export type RecordsKey = readonly [
   playerId: string | null,
   cacheName: string,
 ];
-type QuerySelection = Pick<QuerySpec<unknown>, 'documentId' | 'filters' | 'orderBy'>;
+type QuerySelection = Pick<
+  QuerySpec<unknown>,
+  'documentId' | 'filters' | 'orderBy' | 'isAcrossPlayers'
+>;
 
 export interface CachedResult<Fields = unknown> {
   selection: QuerySelection;
@@ -131,6 +134,7 @@ export async function openRecordCache(
         documentId: spec.documentId,
         filters: spec.filters,
         orderBy: spec.orderBy,
+        isAcrossPlayers: spec.isAcrossPlayers,
       };
       setResult(key, {
         records: [],
@@ -165,6 +169,13 @@ export async function openRecordCache(
         const [, , playerId] = key;
         if (playerId !== null && !playerIds.has(playerId) && result.syncedAt !== null) {
           setResult(key, { ...result, records: [], syncedAt: null });
+        } else if (result.selection.isAcrossPlayers) {
+          const records = result.records.filter(record =>
+            playerIds.has((record as WithId<{ playerId: string }>).playerId),
+          );
+          if (records.length < result.records.length) {
+            setResult(key, { ...result, records });
+          }
         }
       }
     },

@@ -30,6 +30,8 @@ export interface QuerySpec<Fields> {
   cacheName: string;
   /** The player whose data this is. The cached result is removed when access to them ends. */
   playerId?: string;
+  /** Marks a query over several players' records. A lost player's rows are removed by `playerId`. */
+  isAcrossPlayers?: boolean;
   /** Selects one document instead of filtering. */
   documentId?: string;
   filters?: QueryFilter[];
