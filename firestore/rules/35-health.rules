@@ -15,7 +15,8 @@
 
       function isValidBiometricDay(data) {
         return hasExactFields(data, ['playerId', 'date', 'hrvMs', 'hrvMethod', 'hrvPeriod',
-            'restingHr', 'vo2Max', 'activeKcal', 'sleepMin', 'steps', 'syncedAt', 'updatedAt'])
+            'restingHr', 'vo2Max', 'activeKcal', 'sleepMin', 'steps', 'timeZone', 'syncedAt',
+            'updatedAt'])
           && isDate(data.date)
           && id == data.playerId + '_' + data.date
           && isValidHrv(data)
@@ -24,6 +25,7 @@
           && isMetricInRange(data.activeKcal, 1, 10000)
           && isMetricInRange(data.sleepMin, 1, 1200)
           && (data.steps == null || isIntegerInRange(data.steps, 1, 150000))
+          && isText(data.timeZone, 1, 64)
           && isInstant(data.syncedAt);
       }
 

@@ -1,1 +1,4 @@
-export type HealthRoutes = {};
+export type HealthRoutes = {
+  HealthData: undefined;
+  Reminders: undefined;
+};

@@ -1,8 +1,3 @@
-/** Makes `AppState` report a return to the foreground, as leaving a system screen does. */
-export function simulateForegroundReturn(): void {
-  document.dispatchEvent(new Event('visibilitychange'));
-}
-
 /** Shows what a system settings screen would ask. Resolves to the key of the selected option. */
 export function showFakeSystemDialog<Value extends string>(
   question: string,

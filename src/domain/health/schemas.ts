@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { timeZoneSchema } from '../account/user';
 import { dateKeySchema } from '../common/dates';
 import { defineCollection, idSchema, instantSchema, type RecordOf } from '../common/records';
 
@@ -15,6 +16,8 @@ export const biometricDaySchema = z.object({
   activeKcal: z.number().nullable(),
   sleepMin: z.number().nullable(),
   steps: z.int().nullable(),
+  /** The zone that the day's samples are grouped in. An imported day has none. */
+  timeZone: timeZoneSchema.optional(),
   syncedAt: instantSchema,
   updatedAt: instantSchema,
 });
