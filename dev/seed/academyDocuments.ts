@@ -2,6 +2,7 @@ import { getDatabase, getDocumentRef } from '../../functions/src/core/firebase';
 import { type Group, groupsCollection, mergeIds } from '../../src/domain/academy/groups';
 import {
   academiesCollection,
+  INITIAL_MEMBER_CATEGORIES,
   inviteCodesCollection,
   type MemberCategory,
   membersCollection,
@@ -22,10 +23,9 @@ export interface AcademyFixture {
 }
 
 function getMemberCategory({ id, role }: Viewer, { groups }: AcademyFixture): MemberCategory {
-  if (role === 'player') {
-    return groups.some(group => group.playerIds.includes(id)) ? 'groupedPlayer' : 'ungroupedPlayer';
-  }
-  return role === 'parent' ? 'parent' : 'staff';
+  return groups.some(({ playerIds }) => playerIds.includes(id))
+    ? 'groupedPlayer'
+    : INITIAL_MEMBER_CATEGORIES[role];
 }
 
 export function buildAcademyDocuments(academy: AcademyFixture): SeedDocument[] {

@@ -2,7 +2,7 @@
 
     // The server sets a coach's academyId on approval and clears it on removal.
     function hasAcademyRole(academyId, roles) {
-      return request.auth != null && getCaller().academyId == academyId && getCaller().role in roles;
+      return isSignedIn() && getCaller().academyId == academyId && getCaller().role in roles;
     }
 
     match /academies/{academyId} {
@@ -25,7 +25,7 @@
     }
 
     match /groups/{groupId} {
-      allow read: if request.auth != null && request.auth.uid in resource.data.staffIds;
+      allow read: if isSignedIn() && request.auth.uid in resource.data.staffIds;
     }
 
     match /parentLinks/{id} {

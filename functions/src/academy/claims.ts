@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { usersCollection } from '../../../src/domain/account/user';
 import { getAdminAuth, readRecord } from '../core/firebase';
-import { readUserLinks } from './linkRecords';
+import { readUserLinks } from './records';
 
 async function computeClaims(userId: string): Promise<object | null> {
   const user = await readRecord(usersCollection, userId);

@@ -77,6 +77,10 @@ export function mergeIds(...idLists: (readonly string[])[]): string[] {
   return [...new Set(idLists.flat())];
 }
 
+export function toggleId(ids: readonly string[], id: string): string[] {
+  return ids.includes(id) ? subtractIds(ids, [id]) : [...ids, id];
+}
+
 export function buildGroupEdit(group: Group | null, form: GroupForm): GroupEdit {
   const { coachIds = [], playerIds = [] } = group ?? {};
   return {
@@ -96,4 +100,39 @@ export function applyGroupEdit(group: GroupDetails, edit: GroupEdit): GroupDetai
     coachIds: mergeIds(subtractIds(group.coachIds, edit.removedCoachIds), edit.addedCoachIds),
     playerIds: mergeIds(subtractIds(group.playerIds, edit.removedPlayerIds), edit.addedPlayerIds),
   };
+}
+
+/** A new group starts, and a deleted group ends, without players. */
+export interface GroupChange {
+  before: Group;
+  after: Group;
+}
+
+export function buildRemovalChange(group: Group, memberIds: readonly string[]): GroupChange {
+  return {
+    before: group,
+    after: {
+      ...group,
+      coachIds: subtractIds(group.coachIds, memberIds),
+      playerIds: subtractIds(group.playerIds, memberIds),
+    },
+  };
+}
+
+function listChangedIds(before: readonly string[], after: readonly string[]): string[] {
+  return [...subtractIds(before, after), ...subtractIds(after, before)];
+}
+
+/** Lists the players whose groups or staff differ after the change. */
+export function listAffectedPlayerIds({ before, after }: GroupChange): string[] {
+  return listChangedIds(before.coachIds, after.coachIds).length > 0
+    ? mergeIds(before.playerIds, after.playerIds)
+    : listChangedIds(before.playerIds, after.playerIds);
+}
+
+export function isSameMembership(left: Group, right: Group): boolean {
+  return (
+    listChangedIds([...left.coachIds, ...left.playerIds], [...right.coachIds, ...right.playerIds])
+      .length === 0
+  );
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { displayNameSchema } from '../account/user';
+import { displayNameSchema, type Role } from '../account/user';
 import { defineCallable, emptySchema } from '../common/callable';
 import { createTextSchema } from '../common/input';
 import { defineCollection, idSchema, instantSchema, type RecordOf } from '../common/records';
@@ -35,6 +35,13 @@ const memberSchema = z.object({
 export type Member = RecordOf<typeof memberSchema>;
 export type MemberCategory = Member['category'];
 export const membersCollection = defineCollection('members', memberSchema);
+
+export const INITIAL_MEMBER_CATEGORIES: Record<Role, MemberCategory> = {
+  player: 'ungroupedPlayer',
+  parent: 'parent',
+  coach: 'staff',
+  director: 'staff',
+};
 
 /** `coachRequests/{userId}`: a coach who entered the code and is not a member until approved. */
 const coachRequestSchema = z.object({

@@ -4,3 +4,24 @@ const nameCollator = new Intl.Collator('en', { numeric: true });
 export function sortByName<Item>(items: readonly Item[], getName: (item: Item) => string): Item[] {
   return [...items].sort((left, right) => nameCollator.compare(getName(left), getName(right)));
 }
+
+function normalizeName(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f'\u2019]/g, '')
+    .toLowerCase();
+}
+
+/** Keeps the people whose name contains each word of `searchText`, ignoring case and accents. */
+export function filterByName<Person extends { displayName: string }>(
+  people: readonly Person[],
+  searchText: string,
+): readonly Person[] {
+  const words = normalizeName(searchText).split(/\s+/).filter(Boolean);
+  return words.length === 0
+    ? people
+    : people.filter(({ displayName }) => {
+        const name = normalizeName(displayName);
+        return words.every(word => name.includes(word));
+      });
+}

@@ -19,15 +19,14 @@ export type ParentLink = RecordOf<typeof parentLinkSchema>;
 export const parentLinksCollection = defineCollection('parentLinks', parentLinkSchema);
 
 /** `linkCodes/{code}`. No client reads it. */
-export const linkCodesCollection = defineCollection(
-  'linkCodes',
-  z.object({
-    playerId: idSchema,
-    expiresAtMs: instantSchema,
-    /** A used code is kept, so that a repeated request from the same parent succeeds. */
-    isUsed: z.boolean(),
-  }),
-);
+const linkCodeSchema = z.object({
+  playerId: idSchema,
+  expiresAtMs: instantSchema,
+  /** A used code is kept, so that a repeated request from the same parent succeeds. */
+  isUsed: z.boolean(),
+});
+export type LinkCode = RecordOf<typeof linkCodeSchema>;
+export const linkCodesCollection = defineCollection('linkCodes', linkCodeSchema);
 
 export const createLinkCodeCallable = defineCallable(
   'createLinkCode',

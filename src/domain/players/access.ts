@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { type Group, mergeIds } from '../academy/groups';
 import { isStaffRole, roleSchema } from '../account/user';
-import { idSchema } from '../common/records';
+import { idSchema, type WithId } from '../common/records';
 
 const viewerSchema = z.object({ id: idSchema, displayName: z.string(), role: roleSchema });
 export type Viewer = z.infer<typeof viewerSchema>;
@@ -18,16 +18,14 @@ export const playerAccessSchema = z.object({
   viewers: z.array(viewerSchema),
 });
 export type PlayerAccess = z.infer<typeof playerAccessSchema>;
+type AccessLists = Pick<PlayerAccess, 'viewerIds' | 'staffIds' | 'viewers'>;
 
 export function buildInitialAccess(playerId: string): PlayerAccess {
   return { academyId: null, groupIds: [], ...buildAccessLists(playerId, []) };
 }
 
 /** Derives the id lists from `viewers`, so that the names a player sees are the ones rules allow. */
-export function buildAccessLists(
-  playerId: string,
-  viewers: Viewer[],
-): Pick<PlayerAccess, 'viewerIds' | 'staffIds' | 'viewers'> {
+export function buildAccessLists(playerId: string, viewers: Viewer[]): AccessLists {
   return {
     viewerIds: [playerId, ...viewers.map(({ id }) => id)],
     staffIds: viewers.filter(({ role }) => isStaffRole(role)).map(({ id }) => id),
@@ -45,4 +43,11 @@ export function listStaffViewers(
     const displayName = staffNames.get(id);
     return displayName ? { id, displayName, role: id === directorId ? 'director' : 'coach' } : [];
   });
+}
+
+export function replaceStaff(player: WithId<PlayerAccess>, staff: readonly Viewer[]): AccessLists {
+  return buildAccessLists(player.id, [
+    ...player.viewers.filter(({ role }) => !isStaffRole(role)),
+    ...staff,
+  ]);
 }
