@@ -31,3 +31,13 @@ export function useOwnCoachRequest(): RecordResult<CoachRequest> {
   const { id, role } = useCurrentUser();
   return useRecord(role === 'coach' ? buildOwnCoachRequestQuery(id) : null);
 }
+
+/** Lists the approved coaches for the director, and nobody for other roles. */
+export function useApprovedCoaches(): RecordsResult<Member> {
+  const user = useCurrentUser();
+  const { records, status } = useMembers(user.role === 'director' ? 'staff' : null);
+  return {
+    records: useMemo(() => records.filter(({ id }) => id !== user.id), [records, user.id]),
+    status,
+  };
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { answerCoachRequestCallable } from '../../domain/academy/membership';
+import { formatElapsedTime } from '../../domain/common/format';
+import { useCoachRequests } from '../../hooks/academy/useMembers';
+import { useCallable } from '../../hooks/common/useCallable';
+import { useNow } from '../../hooks/common/useClock';
+import { AppText, Section, useToast } from '../ui';
+import { RequestCard } from './RequestCard';
+
+export function CoachRequestList(): ReactNode {
+  const { records: requests } = useCoachRequests();
+  const answerRequest = useCallable(answerCoachRequestCallable);
+  const showToast = useToast();
+  const nowMs = useNow();
+  return (
+    requests.length > 0 && (
+      <Section title="Waiting to coach">
+        {requests.map(({ id, displayName, email, createdAt }) => (
+          <RequestCard
+            key={id}
+            displayName={displayName}
+            subtitle={`${email} · ${formatElapsedTime(createdAt, nowMs)}`}
+            acceptLabel="Approve"
+            onAnswer={async isApproved => {
+              await answerRequest({ coachId: id, isApproved });
+              showToast(isApproved ? `${displayName} is now a coach` : 'Request declined');
+            }}
+          />
+        ))}
+        <AppText variant="caption" color="textMuted">
+          Anyone with the invite code can ask. Coaches see children's health data and videos, so
+          approve only people you know.
+        </AppText>
+      </Section>
+    )
+  );
+}

@@ -1,0 +1,114 @@
+import { type ReactNode, useState } from 'react';
+import { AcademyNameField } from '../../components/academy/AcademyNameSheet';
+import {
+  formatJoinResult,
+  InviteCodeField,
+  MEMBERSHIP_EXPLANATIONS,
+} from '../../components/academy/JoinAcademySheet';
+import { LinkChildSheet } from '../../components/academy/LinkChildSheet';
+import {
+  AppText,
+  Button,
+  Card,
+  ErrorBanner,
+  IconBadge,
+  ListGroup,
+  ListRow,
+  Screen,
+  SubmitButton,
+  useToast,
+} from '../../components/ui';
+import { useAcademyNameForm, useJoinForm } from '../../hooks/academy/useAcademyForms';
+import { useAction } from '../../hooks/common/useAction';
+import { useCurrentUser } from '../../hooks/common/useUser';
+
+interface Props {
+  onDone(): unknown;
+}
+
+interface LayoutProps extends Props {
+  title: string;
+  submitButton: ReactNode;
+  children: ReactNode;
+}
+
+function StepLayout({ title, submitButton, onDone, children }: LayoutProps): ReactNode {
+  const { role, academyId } = useCurrentUser();
+  const skip = useAction(onDone);
+  return (
+    <Screen
+      title={title}
+      subtitle="You can also do this later, from Profile."
+      footer={
+        <>
+          <ErrorBanner message={skip.errorMessage} />
+          {submitButton}
+          <Button
+            variant="text"
+            label={academyId ? 'Continue' : 'Skip for now'}
+            onPress={skip.runAction}
+          />
+        </>
+      }
+    >
+      <Card tint="accent">
+        <IconBadge icon="academy" tone="green" />
+        <AppText color="textSecondary">{MEMBERSHIP_EXPLANATIONS[role]}</AppText>
+      </Card>
+      {children}
+    </Screen>
+  );
+}
+
+function CreateStep({ onDone }: Props): ReactNode {
+  const form = useAcademyNameForm(null, onDone);
+  return (
+    <StepLayout
+      title="Create your academy"
+      submitButton={<SubmitButton form={form} label="Create academy" />}
+      onDone={onDone}
+    >
+      <AcademyNameField form={form} />
+    </StepLayout>
+  );
+}
+
+function JoinStep({ onDone }: Props): ReactNode {
+  const { role } = useCurrentUser();
+  const showToast = useToast();
+  const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
+  const form = useJoinForm(academyName => {
+    showToast(formatJoinResult(role, academyName));
+    return onDone();
+  });
+  return (
+    <StepLayout
+      title="Join your academy"
+      submitButton={<SubmitButton form={form} label="Join academy" />}
+      onDone={onDone}
+    >
+      <InviteCodeField form={form} />
+      {role === 'parent' && (
+        <ListGroup>
+          <ListRow
+            icon="people"
+            title="I have a family code"
+            subtitle="Link your child. No academy needed."
+            onPress={() => setIsLinkSheetOpen(true)}
+          />
+        </ListGroup>
+      )}
+      {isLinkSheetOpen && (
+        <LinkChildSheet onClose={() => setIsLinkSheetOpen(false)} onRequested={onDone} />
+      )}
+    </StepLayout>
+  );
+}
+
+export function AcademyOnboardingStep({ onDone }: Props): ReactNode {
+  return useCurrentUser().role === 'director' ? (
+    <CreateStep onDone={onDone} />
+  ) : (
+    <JoinStep onDone={onDone} />
+  );
+}
