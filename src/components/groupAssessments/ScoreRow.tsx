@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import type { ItemScores, TemplateId } from '../../domain/groupAssessments/schemas';
+import {
+  computeMeanScore,
+  formatItemScores,
+  formatMeanScore,
+} from '../../domain/groupAssessments/scores';
+import { AppText, Badge, ListRow } from '../ui';
+
+interface Props {
+  title: string;
+  template: TemplateId;
+  scores: ItemScores | undefined;
+  /** Shown when there are no `scores`. */
+  emptyLabel?: string;
+  onPress?(): void;
+}
+
+export function MeanScore({ playerScores }: { playerScores: ItemScores[] }): ReactNode {
+  return <AppText variant="subheading">{formatMeanScore(computeMeanScore(playerScores))}</AppText>;
+}
+
+export function ScoreRow({
+  title,
+  template,
+  scores,
+  emptyLabel = 'Not scored',
+  onPress,
+}: Props): ReactNode {
+  return (
+    <ListRow
+      title={title}
+      subtitle={scores && formatItemScores(template, scores)}
+      trailing={scores ? <MeanScore playerScores={[scores]} /> : <Badge label={emptyLabel} />}
+      onPress={onPress}
+    />
+  );
+}

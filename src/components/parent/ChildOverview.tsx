@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { listUpcomingCompetitions } from '../../domain/training/competitions';
+import { usePlayerToday } from '../../hooks/common/usePlayers';
+import { useSchedule } from '../../hooks/training/useSchedule';
+import { CurrentInjurySection } from '../injuries/CurrentInjurySection';
+import { CompetitionRow } from '../training/CompetitionRow';
+import { WeekSessionList } from '../training/WeekSessionList';
+import { ListGroup, ListRow, QueryState, Section } from '../ui';
+
+const MAX_COMPETITION_COUNT = 5;
+
+export function ChildOverview({ playerId }: { playerId: string }): ReactNode {
+  const today = usePlayerToday(playerId);
+  const schedule = useSchedule(playerId, today);
+  const competitions = listUpcomingCompetitions(schedule.competitions, today);
+  return (
+    <>
+      <CurrentInjurySection playerId={playerId} canReport={false} />
+      <Section title="This week">
+        <WeekSessionList playerId={playerId} today={today} />
+      </Section>
+      <Section title="Next competitions">
+        <QueryState status={schedule.status} shimmerHeights={[64]}>
+          <ListGroup>
+            {competitions.length === 0 && <ListRow icon="flag" title="None planned" />}
+            {competitions.slice(0, MAX_COMPETITION_COUNT).map(competition => (
+              <CompetitionRow key={competition.id} competition={competition} today={today} />
+            ))}
+          </ListGroup>
+        </QueryState>
+      </Section>
+    </>
+  );
+}

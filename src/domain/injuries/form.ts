@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { injuryAlertSchema } from './schemas';
+
+const SIDED_BODY_AREAS = [
+  'Shoulder',
+  'Arm',
+  'Elbow',
+  'Wrist',
+  'Hand',
+  'Hip',
+  'Thigh',
+  'Knee',
+  'Lower leg',
+  'Ankle',
+  'Foot',
+];
+
+export const BODY_AREAS = [
+  'Head',
+  'Neck',
+  'Chest',
+  'Stomach',
+  'Back',
+  ...SIDED_BODY_AREAS,
+  'Other',
+];
+export const BODY_SIDES = ['Left', 'Right', 'Both'] as const;
+
+export function hasBodySide(bodyArea: string): boolean {
+  return SIDED_BODY_AREAS.includes(bodyArea);
+}
+
+/** Pain in these areas needs an adult at once, whatever severity was chosen. */
+export function isUrgentBodyArea(bodyArea: string): boolean {
+  return ['Head', 'Neck', 'Chest'].includes(bodyArea);
+}
+
+function formatBodyArea(bodyArea: string, side: (typeof BODY_SIDES)[number] | null): string {
+  if (!side || !hasBodySide(bodyArea)) {
+    return bodyArea;
+  }
+  return side === 'Both' ? `${bodyArea}, both sides` : `${side} ${bodyArea.toLowerCase()}`;
+}
+
+const { severity: severitySchema } = injuryAlertSchema.shape;
+
+export const injuryFormSchema = injuryAlertSchema
+  .pick({ bodyArea: true, note: true })
+  .extend({
+    side: z.enum(BODY_SIDES).nullable(),
+    severity: severitySchema
+      .nullable()
+      .pipe(z.enum(severitySchema.options, 'Choose how bad it is.')),
+  })
+  .transform(({ bodyArea, side, ...values }) => ({
+    ...values,
+    bodyArea: formatBodyArea(bodyArea, side),
+  }));
+export type InjuryFormOutput = z.output<typeof injuryFormSchema>;

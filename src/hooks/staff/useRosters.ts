@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+import { sortByName } from '../../domain/academy/names';
+import type { PlayerSummary } from '../../domain/players/summary';
+import { buildGroupRosters, type GroupRoster } from '../../domain/staff/roster';
+import { useGroups } from '../academy/useGroups';
+import { useQueuedAttendanceCounts } from '../attendance/useAttendance';
+import { useViewablePlayers } from '../common/usePlayers';
+import { combineStatuses, type QueryStatus } from '../common/useRecords';
+
+interface Rosters {
+  rosters: GroupRoster[];
+  /** Each player once, in name order. */
+  players: PlayerSummary[];
+  status: QueryStatus;
+}
+
+/** Reads the groups of the signed-in coach or director with their players, or only `groupId`. */
+export function useRosters(groupId: string | null): Rosters {
+  const summaries = useViewablePlayers();
+  const storedGroups = useGroups();
+  const groups = useQueuedAttendanceCounts(storedGroups.records);
+  const players = useMemo(
+    () =>
+      sortByName(
+        summaries.records.filter(({ groupIds }) => !groupId || groupIds.includes(groupId)),
+        ({ displayName }) => displayName,
+      ),
+    [summaries.records, groupId],
+  );
+  const rosters = useMemo(
+    () =>
+      buildGroupRosters(
+        groups.filter(({ id }) => !groupId || id === groupId),
+        players,
+      ),
+    [groups, players, groupId],
+  );
+  return { rosters, players, status: combineStatuses(summaries, storedGroups) };
+}
