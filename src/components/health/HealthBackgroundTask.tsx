@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useCurrentUser } from '../../hooks/common/useUser';
-import { useStoreOwnerCleanup } from '../../hooks/health/useHealthConnection';
 import { useHealthSync } from '../../hooks/health/useHealthSync';
 import { useWellnessReminders } from '../../hooks/reminders/useWellnessReminder';
 
 function PlayerTasks(): null {
   useHealthSync();
-  useStoreOwnerCleanup();
   useWellnessReminders();
   return null;
 }

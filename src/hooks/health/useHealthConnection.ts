@@ -1,7 +1,7 @@
 import { AppError } from '../../domain/common/errors';
 import type { Preference } from '../../store/preferencesSlice';
 import { removeStoreOwner, setStoreOwner } from '../../sync/health/storeOwner';
-import { useAccount, useSessionEndListener } from '../common/useAccount';
+import { useAccount } from '../common/useAccount';
 import { usePreference } from '../common/usePreference';
 import { useServices } from '../common/useServices';
 import { useHealthSync } from './useHealthSync';
@@ -48,13 +48,4 @@ export function useHealthConnection(): HealthConnection {
     },
     openSettings: () => healthSource.openSettings().catch(throwStoreError),
   };
-}
-
-/** Disconnects the store when the account is deleted. Signing out keeps the connection. */
-export function useStoreOwnerCleanup(): void {
-  const { storage } = useServices();
-  const { userId } = useAccount();
-  useSessionEndListener(reason =>
-    reason === 'deleted' ? removeStoreOwner(storage, userId) : undefined,
-  );
 }

@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type { Reminder } from '../../domain/reminders/reminder';
-import { cancelAllReminders, replaceReminderGroup } from '../../sync/reminders/reminderUpdates';
-import { useAccount, useSessionEndListener } from '../common/useAccount';
+import { replaceReminderGroup } from '../../sync/reminders/reminderUpdates';
+import { useAccount } from '../common/useAccount';
 import { useServices } from '../common/useServices';
 import { useReminderPermission } from './useReminderPermission';
 
@@ -32,5 +32,4 @@ export function useScheduledReminders(
     updateGroup();
     return focusManager.subscribe(isFocused => isFocused && updateGroup());
   }, [groupName, permission, signature]);
-  useSessionEndListener(() => cancelAllReminders(reminderScheduler));
 }
