@@ -1,11 +1,13 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+  resolver: {
+    // The local stack writes logs, clips and a copy of the functions package while Metro watches.
+    blockList: [defaultConfig.resolver.blockList, /[/\\]\.stack[/\\].*/].flat(),
+  },
+};
+
+module.exports = mergeConfig(defaultConfig, config);
