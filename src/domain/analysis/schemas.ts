@@ -32,7 +32,7 @@ const annotationFields = {
   playerId: idSchema,
   /** Null once the author's account is deleted. */
   authorId: idSchema.nullable(),
-  /** The frame's presentation time, rounded up so that it lies inside the frame. */
+  /** The frame's presentation time, rounded down. */
   atMs: z.int().min(0).max(61_000),
   updatedAt: instantSchema,
 };

@@ -1,0 +1,29 @@
+/** The fields of a react-native-video error that identify its cause. */
+export interface PlayerError {
+  errorString?: string;
+  code?: number;
+}
+
+/** Media3's `ERROR_CODE_DECODER_*` and `ERROR_CODE_DECODING_*`, and Chromium's pipeline statuses. */
+const DECODER_ERROR_PATTERN = /DECOD|NO_SUPPORTED_STREAMS/;
+/** AVFoundation's `decodeFailed`, `decoderNotFound` and `formatUnsupported`. */
+const IOS_DECODER_ERROR_CODES = [-11821, -11833, -11864];
+const CODEC_NAMES: Record<string, string> = {
+  hvc1: 'HEVC',
+  hev1: 'HEVC',
+  dvh1: 'Dolby Vision',
+  dvhe: 'Dolby Vision',
+  av01: 'AV1',
+  vp09: 'VP9',
+};
+
+export function isDecoderError({ errorString = '', code = 0 }: PlayerError): boolean {
+  return DECODER_ERROR_PATTERN.test(errorString) || IOS_DECODER_ERROR_CODES.includes(code);
+}
+
+export function describeUnplayableCodec(codec: string): string {
+  const codecName = CODEC_NAMES[codec.slice(0, 4)];
+  return codecName
+    ? `It was filmed in the ${codecName} format. Open it on another phone, or set the camera to H.264 ("Most Compatible") and film again.`
+    : 'Open it on another phone, or film again at a lower resolution.';
+}
