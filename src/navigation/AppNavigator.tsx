@@ -1,10 +1,23 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { QueryState, RecoveryBoundary, Screen, Shimmer } from '../components/ui';
+import { PasswordNoticeSheet } from '../components/account/PasswordNoticeSheet';
+import { SignInLinkPrompt } from '../components/account/SignInLinkPrompt';
+import { RecoveryBoundary, useToast } from '../components/ui';
+import {
+  useIsDeletionInProgress,
+  useRemoteDeletionCleanup,
+} from '../hooks/account/useAccountDeletion';
+import { useRevocationSignOut } from '../hooks/account/useEmailVerification';
+import { useCodeRequestCleanup } from '../hooks/account/useSignIn';
 import { useAccount } from '../hooks/common/useAccount';
 import { CurrentUserProvider, useUser } from '../hooks/common/useUser';
+import { AccountUnavailableScreen } from '../screens/account/AccountUnavailableScreen';
+import { DeletionProgressScreen } from '../screens/account/DeletionProgressScreen';
+import { SplashScreen } from '../screens/account/SplashScreen';
 import { colors } from '../theme';
 import { MainNavigator } from './MainNavigator';
+import { OnboardingNavigator } from './OnboardingNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
 
 const NAVIGATION_THEME: Theme = {
   ...DarkTheme,
@@ -16,18 +29,32 @@ const NAVIGATION_THEME: Theme = {
   },
 };
 
+const CONTAINER_PROPS = { theme: NAVIGATION_THEME, documentTitle: { enabled: false } };
+
+function SessionMonitor(): null {
+  const showToast = useToast();
+  useCodeRequestCleanup();
+  useRemoteDeletionCleanup();
+  useRevocationSignOut(() => showToast('Signed out: an email code was used on another phone'));
+  return null;
+}
+
 function SignedInNavigator(): ReactNode {
   const { record: user, status } = useUser(useAccount().userId);
-  if (!user) {
-    return (
-      <Screen title="Rallyform">
-        <QueryState status={status} />
-      </Screen>
-    );
+  if (useIsDeletionInProgress()) {
+    return <DeletionProgressScreen />;
   }
+  if (status !== 'ready') {
+    return status === 'loading' ? <SplashScreen /> : <AccountUnavailableScreen status={status} />;
+  }
+  const isOnboarded = user?.onboardingStep === 'done';
   return (
     <CurrentUserProvider value={user}>
-      <MainNavigator />
+      <NavigationContainer key={String(isOnboarded)} {...CONTAINER_PROPS}>
+        {isOnboarded ? <MainNavigator /> : <OnboardingNavigator user={user} />}
+        <PasswordNoticeSheet user={user} />
+        <SignInLinkPrompt />
+      </NavigationContainer>
     </CurrentUserProvider>
   );
 }
@@ -39,15 +66,18 @@ export function AppNavigator({
 }): ReactNode {
   return (
     <RecoveryBoundary>
-      <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-        {authStatus === 'signedIn' ? (
+      {authStatus === 'loading' && <SplashScreen />}
+      {authStatus === 'signedOut' && (
+        <NavigationContainer {...CONTAINER_PROPS}>
+          <SignedOutNavigator />
+        </NavigationContainer>
+      )}
+      {authStatus === 'signedIn' && (
+        <>
           <SignedInNavigator />
-        ) : (
-          <Screen title="Rallyform">
-            <Shimmer />
-          </Screen>
-        )}
-      </NavigationContainer>
+          <SessionMonitor />
+        </>
+      )}
     </RecoveryBoundary>
   );
 }

@@ -1,5 +1,6 @@
 import type { AccountServices } from '../../../src/services/account';
+import { fakeDeepLinks } from './fakeDeepLinks';
 
 export function createBrowserAccountServices(): AccountServices {
-  return {};
+  return { deepLinks: fakeDeepLinks };
 }

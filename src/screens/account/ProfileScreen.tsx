@@ -1,22 +1,21 @@
 import type { ReactNode } from 'react';
-import { Avatar, ListGroup, ListRow, Screen } from '../../components/ui';
-import { ROLE_LABELS } from '../../domain/account/user';
-import { useAccount } from '../../hooks/common/useAccount';
+import { AcademyProfileSection } from '../../components/academy/AcademyProfileSection';
+import { AccountActions } from '../../components/account/AccountActions';
+import { ProfileCard } from '../../components/account/ProfileCard';
+import { HealthProfileSection } from '../../components/health/HealthProfileSection';
+import { Screen, Section } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/common/useUser';
 
 export function ProfileScreen(): ReactNode {
   const user = useCurrentUser();
-  const { endSession } = useAccount();
   return (
     <Screen title="Profile">
-      <ListGroup>
-        <ListRow
-          leading={<Avatar displayName={user.displayName} tone="green" />}
-          title={user.displayName}
-          subtitle={ROLE_LABELS[user.role]}
-        />
-        <ListRow icon="signOut" title="Sign out" onPress={() => endSession('signedOut')} />
-      </ListGroup>
+      <ProfileCard user={user} />
+      <HealthProfileSection />
+      <AcademyProfileSection />
+      <Section title="Account">
+        <AccountActions />
+      </Section>
     </Screen>
   );
 }
