@@ -5,7 +5,12 @@ import { z } from 'zod';
  * with `isInteger` a separator before exactly three digits groups thousands ("1,500").
  */
 export function parseTypedNumber(text: string, isInteger = false): number | null {
-  const normalized = text.normalize('NFKC').trim();
+  // Arabic and Persian keypads type their own digits and decimal separator, which NFKC keeps.
+  const normalized = text
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit => String(digit.charCodeAt(0) % 16))
+    .replace('\u066b', '.')
+    .trim();
   if (isInteger && /^[1-9]\d{0,2}([., ]\d{3})+$/.test(normalized)) {
     return Number(normalized.replace(/\D/g, ''));
   }
