@@ -10,3 +10,5 @@ export const api = onCall({ secrets, timeoutSeconds: 300 }, request =>
 );
 
 export const triggers = Object.assign({}, ...SERVER_FEATURES.map(feature => feature.triggers));
+
+export { signInPage } from './account/signInPage';
