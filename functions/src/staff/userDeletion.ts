@@ -1,9 +1,4 @@
-import {
-  type DocumentReference,
-  FieldPath,
-  FieldValue,
-  GrpcStatus,
-} from 'firebase-admin/firestore';
+import { FieldPath, FieldValue, GrpcStatus, type Query } from 'firebase-admin/firestore';
 import type { User } from '../../../src/domain/account/user';
 import { attendanceCollection } from '../../../src/domain/attendance/schemas';
 import { getIdSuffix } from '../../../src/domain/common/records';
@@ -12,32 +7,17 @@ import {
   playerAssessmentsCollection,
 } from '../../../src/domain/groupAssessments/schemas';
 import { injuryAlertsCollection } from '../../../src/domain/injuries/schemas';
+import { drainQuery } from '../core/drainQuery';
 import { getCollectionRef, getDocumentRef } from '../core/firebase';
 
-const PAGE_SIZE = 100;
-
-/** Repeats until no document matches, so `rewriteDocument` must make its document stop matching. */
-async function rewriteMatches(
-  collection: { name: string },
-  field: string,
-  userId: string,
-  rewriteDocument: (reference: DocumentReference) => Promise<unknown>,
-): Promise<void> {
-  const query = getCollectionRef(collection).where(field, '==', userId).select().limit(PAGE_SIZE);
-  for (let page = await query.get(); !page.empty; page = await query.get()) {
-    await Promise.all(page.docs.map(({ ref }) => rewriteDocument(ref)));
-  }
-}
-
-/** Ignores a missing document, such as an assessment that was deleted with its group. */
-async function updateField(
-  reference: DocumentReference,
-  field: string | FieldPath,
-  value: unknown,
-): Promise<void> {
+async function removePlayerScores(assessmentId: string, playerId: string): Promise<void> {
   try {
-    await reference.update(field, value);
+    await getDocumentRef(groupAssessmentsCollection, assessmentId).update(
+      new FieldPath('scores', playerId),
+      FieldValue.delete(),
+    );
   } catch (error) {
+    // A player's copy outlives an assessment that was deleted with its group.
     if ((error as { code?: number }).code !== GrpcStatus.NOT_FOUND) {
       throw error;
     }
@@ -49,22 +29,25 @@ async function updateField(
  * A group's daily attendance counts name nobody and stay. It is idempotent.
  */
 export async function removeUserFromStaffRecords({ id: userId }: Pick<User, 'id'>): Promise<void> {
-  for (const collection of [attendanceCollection, injuryAlertsCollection]) {
-    await rewriteMatches(collection, 'playerId', userId, reference => reference.delete());
-  }
-  await rewriteMatches(playerAssessmentsCollection, 'playerId', userId, async reference => {
-    // The copy is deleted last, because a repeated run finds the assessment through it.
-    await updateField(
-      getDocumentRef(groupAssessmentsCollection, getIdSuffix(reference.id)),
-      new FieldPath('scores', userId),
-      FieldValue.delete(),
+  const buildQuery = (collection: { name: string }, field: string): Query =>
+    getCollectionRef(collection).where(field, '==', userId);
+
+  // The copies lead to the assessments, so they are deleted only after this step.
+  const copies = await buildQuery(playerAssessmentsCollection, 'playerId').select().get();
+  await Promise.all(copies.docs.map(({ id }) => removePlayerScores(getIdSuffix(id), userId)));
+  for (const collection of [
+    playerAssessmentsCollection,
+    attendanceCollection,
+    injuryAlertsCollection,
+  ]) {
+    await drainQuery(buildQuery(collection, 'playerId'), (batch, reference) =>
+      batch.delete(reference),
     );
-    await reference.delete();
-  });
-  await rewriteMatches(groupAssessmentsCollection, 'coachId', userId, reference =>
-    updateField(reference, 'coachId', null),
+  }
+  await drainQuery(buildQuery(groupAssessmentsCollection, 'coachId'), (batch, reference) =>
+    batch.update(reference, { coachId: null }),
   );
-  await rewriteMatches(injuryAlertsCollection, 'raisedBy', userId, reference =>
-    updateField(reference, 'raisedBy', null),
+  await drainQuery(buildQuery(injuryAlertsCollection, 'raisedBy'), (batch, reference) =>
+    batch.update(reference, { raisedBy: null }),
   );
 }

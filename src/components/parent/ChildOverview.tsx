@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { listUpcomingCompetitions } from '../../domain/training/competitions';
 import { usePlayerToday } from '../../hooks/common/usePlayers';
 import { useSchedule } from '../../hooks/training/useSchedule';
+import { ViewerList } from '../academy/ViewerList';
 import { CurrentInjurySection } from '../injuries/CurrentInjurySection';
 import { CompetitionRow } from '../training/CompetitionRow';
 import { WeekSessionList } from '../training/WeekSessionList';
@@ -28,6 +29,9 @@ export function ChildOverview({ playerId }: { playerId: string }): ReactNode {
             ))}
           </ListGroup>
         </QueryState>
+      </Section>
+      <Section title="Who can see this">
+        <ViewerList playerId={playerId} />
       </Section>
     </>
   );

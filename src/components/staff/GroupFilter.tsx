@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import type { Group } from '../../domain/academy/groups';
 import { formatCount } from '../../domain/common/format';
-import { createNameMatcher } from '../../domain/staff/search';
-import { AppText, Chip, ListGroup, ListRow, Row, Sheet, TextField } from '../ui';
+import { filterGroups } from '../../domain/staff/roster';
+import { NameSearchField } from '../academy/NameSearchField';
+import { AppText, Chip, ListGroup, ListRow, Row, Sheet } from '../ui';
 
 const MAX_OPTION_COUNT = 20;
 
@@ -15,8 +16,7 @@ interface Props {
 export function GroupFilter({ groups, selectedGroup, onChange }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const isMatch = createNameMatcher(searchText);
-  const matches = groups.filter(({ name }) => isMatch(name));
+  const matches = filterGroups(groups, searchText);
   const selectGroup = (groupId: string | null): void => {
     setIsOpen(false);
     onChange(groupId);
@@ -33,7 +33,7 @@ export function GroupFilter({ groups, selectedGroup, onChange }: Props): ReactNo
       {isOpen && (
         <Sheet title="Filter by group" onClose={() => setIsOpen(false)}>
           {groups.length > MAX_OPTION_COUNT && (
-            <TextField label="Search groups" value={searchText} onChange={setSearchText} />
+            <NameSearchField value={searchText} onChange={setSearchText} />
           )}
           <ListGroup>
             <ListRow title="All groups" onPress={() => selectGroup(null)} />

@@ -5,7 +5,8 @@ import { listRosterItems, type RosterItem } from '../../domain/staff/roster';
 import { useMembers } from '../../hooks/academy/useMembers';
 import { useRosters } from '../../hooks/staff/useRosters';
 import { spacing } from '../../theme';
-import { Avatar, EmptyState, IconButton, ListRow, QueryState, TextField } from '../ui';
+import { NameSearchField } from '../academy/NameSearchField';
+import { Avatar, EmptyState, ListRow, QueryState } from '../ui';
 import { GroupHeader, UngroupedHeader } from './GroupHeader';
 import { NoPlayersState } from './NoPlayersState';
 import { PlayerBandRow } from './PlayerRow';
@@ -51,26 +52,7 @@ export function RosterList(): ReactNode {
   return (
     <>
       <View style={styles.inset}>
-        <TextField
-          label="Search players or groups"
-          placeholder="Search players or groups"
-          isLabelHidden
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          value={searchText}
-          onChange={changeSearch}
-          accessory={
-            searchText !== '' && (
-              <IconButton
-                icon="close"
-                color="textMuted"
-                label="Clear search"
-                onPress={() => changeSearch('')}
-              />
-            )
-          }
-        />
+        <NameSearchField value={searchText} onChange={changeSearch} />
       </View>
       <RowList
         ref={listRef}

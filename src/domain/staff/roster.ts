@@ -1,7 +1,7 @@
 import type { Group } from '../academy/groups';
 import type { Member } from '../academy/membership';
+import { filterByName } from '../academy/names';
 import type { PlayerSummary } from '../players/summary';
-import { createNameMatcher } from './search';
 
 export interface GroupRoster {
   group: Group;
@@ -29,18 +29,22 @@ export function buildGroupRosters(
   return [...rosters.values()];
 }
 
+export function filterGroups(groups: readonly Group[], searchText: string): Group[] {
+  const candidates = groups.map(group => ({ group, displayName: group.name }));
+  return filterByName(candidates, searchText).map(({ group }) => group);
+}
+
 /** Flattens the roster for a list. A group whose own name matches keeps all its players. */
 export function listRosterItems(
   rosters: readonly GroupRoster[],
   ungroupedPlayers: readonly Member[],
   searchText: string,
 ): RosterItem[] {
-  const isMatch = createNameMatcher(searchText);
   const items: RosterItem[] = [];
   for (const roster of rosters) {
     const { group } = roster;
-    const isGroupMatch = isMatch(group.name);
-    const players = roster.players.filter(player => isGroupMatch || isMatch(player.displayName));
+    const isGroupMatch = filterGroups([group], searchText).length > 0;
+    const players = isGroupMatch ? roster.players : filterByName(roster.players, searchText);
     if (isGroupMatch || players.length > 0) {
       items.push({ kind: 'group', key: group.id, ...roster });
     }
@@ -48,7 +52,7 @@ export function listRosterItems(
       items.push({ kind: 'player', key: `${group.id}:${player.id}`, player }),
     );
   }
-  const players = ungroupedPlayers.filter(player => isMatch(player.displayName));
+  const players = filterByName(ungroupedPlayers, searchText);
   if (players.length > 0) {
     items.push({ kind: 'ungroupedHeader', key: ':ungrouped' });
   }

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { NoChildState } from '../../components/academy/NoChildState';
 import { ChildOverview } from '../../components/parent/ChildOverview';
 import { ChoiceField, QueryState, Screen } from '../../components/ui';
 import { sortByName } from '../../domain/academy/names';
@@ -30,7 +31,7 @@ export function ChildScreen(): ReactNode {
             onChange={setSelectedId}
           />
         )}
-        {player && <ChildOverview key={player.id} playerId={player.id} />}
+        {player ? <ChildOverview key={player.id} playerId={player.id} /> : <NoChildState />}
       </QueryState>
     </Screen>
   );

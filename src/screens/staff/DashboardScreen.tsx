@@ -1,4 +1,6 @@
 import { type ReactNode, useState } from 'react';
+import { AcademyGate } from '../../components/academy/AcademyGate';
+import { PendingCoachBanner } from '../../components/academy/PendingCoachBanner';
 import { AttendanceSection } from '../../components/attendance/AttendanceSection';
 import { DashboardHero } from '../../components/staff/DashboardHero';
 import { DashboardSection } from '../../components/staff/DashboardSection';
@@ -25,11 +27,12 @@ function DashboardContent(): ReactNode {
       {groups.length > 1 && (
         <GroupFilter groups={groups} selectedGroup={selectedGroup} onChange={setRequestedGroupId} />
       )}
+      {players.length > 0 && <DashboardHero dashboard={dashboard} />}
+      <PendingCoachBanner />
       {players.length === 0 ? (
         <NoPlayersState groupId={rosters.at(0)?.group.id} />
       ) : (
         <>
-          <DashboardHero dashboard={dashboard} />
           <DashboardSection listName="injuries" {...sectionProps} />
           <DashboardSection listName="redBand" {...sectionProps} />
           <DashboardSection listName="flags" {...sectionProps} />
@@ -52,7 +55,9 @@ export function DashboardScreen(): ReactNode {
       title="Dashboard"
       subtitle={[formatDate(today), academy?.name].filter(Boolean).join(' · ')}
     >
-      <DashboardContent />
+      <AcademyGate>
+        <DashboardContent />
+      </AcademyGate>
     </Screen>
   );
 }

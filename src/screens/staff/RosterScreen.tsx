@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AcademyGate } from '../../components/academy/AcademyGate';
 import { RosterList } from '../../components/staff/RosterList';
 import { IconButton, Screen } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/common/useUser';
@@ -9,7 +10,7 @@ export function RosterScreen({ navigation }: ScreenProps<'Roster'>): ReactNode {
   return (
     <Screen
       title="Roster"
-      isScrollable={academyId === null}
+      isScrollable={false}
       headerAction={
         academyId !== null && (
           <>
@@ -35,7 +36,9 @@ export function RosterScreen({ navigation }: ScreenProps<'Roster'>): ReactNode {
         )
       }
     >
-      <RosterList />
+      <AcademyGate isPadded>
+        <RosterList />
+      </AcademyGate>
     </Screen>
   );
 }

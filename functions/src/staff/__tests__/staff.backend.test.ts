@@ -158,7 +158,9 @@ test("deletion removes a player's records and keeps a coach's without their id",
   await getDatabase().doc(`groupAssessments/${groupId}_b`).delete();
   await Promise.all([ana, ben].map(playerId => createAlert(playerId, coach.id)));
 
-  await Promise.all([players[0], players[0], coach].map(removeUserFromStaffRecords));
+  for (const user of [players[0], coach]) {
+    await Promise.all([user, user].map(removeUserFromStaffRecords));
+  }
 
   for (const collectionName of ['attendance', 'playerAssessments', 'injuryAlerts']) {
     expect(await listPlayerFields(collectionName, ana)).toEqual([]);
