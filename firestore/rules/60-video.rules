@@ -35,7 +35,7 @@
       allow list: if isViewer(resource.data.playerId);
       // A query may read at most 10 other documents, so the list across players uses a copy of
       // staffIds that a trigger keeps current.
-      allow list: if request.auth != null && request.auth.uid in resource.data.staffIds;
+      allow list: if isSignedIn() && request.auth.uid in resource.data.staffIds;
       allow create: if canUpload(request.resource.data)
         && isValidNewVideo(request.resource.data)
         && hasValidLabels(request.resource.data)

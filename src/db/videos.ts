@@ -20,7 +20,9 @@ import {
   getVideoPlayerId,
 } from '../domain/video/videos';
 
-type VideoSelection = { strokeType?: StrokeType | null } & (
+const LATEST_FEEDBACK_COUNT = 10;
+
+export type VideoSelection = { strokeType?: StrokeType | null } & (
   { playerId: string; needsFeedback?: boolean } | { staffId: string; needsFeedback: boolean }
 );
 
@@ -40,10 +42,21 @@ export function buildVideosQuery(selection: VideoSelection): QuerySpec<VideoFiel
     ? buildPlayerQuery(videosCollection, selection.playerId, { cacheName, filters, orderBy })
     : {
         collection: videosCollection,
+        isAcrossPlayers: true,
         cacheName,
         filters: [['staffIds', 'array-contains', selection.staffId], ...filters],
         orderBy,
       };
+}
+
+/** Finds new feedback on videos that are too old for the first page of the list. */
+export function buildLatestFeedbackQuery(playerId: string): QuerySpec<VideoFields> {
+  return buildPlayerQuery(videosCollection, playerId, {
+    cacheName: 'latestFeedback',
+    filters: [['lastFeedbackAt', '>', 0]],
+    orderBy: ['lastFeedbackAt', 'desc'],
+    limit: LATEST_FEEDBACK_COUNT,
+  });
 }
 
 export function buildVideoCreation(clip: ClipDetails, ownerId: string): WriteRequest {

@@ -6,11 +6,15 @@ import { connectionSlice, type ConnectionState } from './connectionSlice';
 import { MIGRATIONS } from './migrations';
 import { createPersistedReducer } from './persistence';
 import { preferencesSlice, type PreferencesState } from './preferencesSlice';
+import { uploadProgressSlice, type UploadProgressState } from './uploadProgressSlice';
+import { uploadsSlice, type UploadsState } from './uploadsSlice';
 import { writeQueueSlice, type WriteQueueState } from './writeQueueSlice';
 
 export interface AccountState {
   writeQueue: WriteQueueState;
   preferences: PreferencesState;
+  uploads: UploadsState;
+  uploadProgress: UploadProgressState;
   connection: ConnectionState;
 }
 
@@ -41,6 +45,8 @@ export async function openAccountStore(
   const reducer = {
     writeQueue: persistSlice(writeQueueSlice),
     preferences: persistSlice(preferencesSlice),
+    uploads: persistSlice(uploadsSlice),
+    uploadProgress: uploadProgressSlice.reducer,
     connection: connectionSlice.reducer,
   };
   const store = configureStore({

@@ -4,4 +4,5 @@ import type { Migration } from './persistence';
 export const MIGRATIONS = {
   writeQueue: [],
   preferences: [],
+  uploads: [],
 } satisfies Record<string, Migration[]>;

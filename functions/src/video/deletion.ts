@@ -1,4 +1,3 @@
-import type { DocumentReference, Query, WriteBatch } from 'firebase-admin/firestore';
 import type { Role } from '../../../src/domain/account/user';
 import {
   phaseMarkersCollection,
@@ -7,32 +6,15 @@ import {
 import { deleteVideoCallable, getMediaKeys } from '../../../src/domain/video/media';
 import { type Video, videosCollection } from '../../../src/domain/video/schemas';
 import { canDeleteVideo } from '../../../src/domain/video/videos';
+import { drainQuery } from '../core/drainQuery';
 import { createRefusal } from '../core/errors';
-import { getCollectionRef, getDatabase, getDocumentRef, readRecord } from '../core/firebase';
+import { getCollectionRef, getDocumentRef, readRecord } from '../core/firebase';
 import { createUserHandler, STAFF_ROLES } from '../core/handlers';
 import { requirePlayerAccess } from '../core/playerAccess';
 import { deleteObject, isBucketConfigured } from './bucket';
 
-const BATCH_SIZE = 400;
-
 export const UPLOADER_ROLES: readonly Role[] = ['player', ...STAFF_ROLES];
 export const ANNOTATION_COLLECTIONS = [videoCommentsCollection, phaseMarkersCollection];
-
-/** Repeats until `query` is empty, so `addWrite` must take each document out of the result. */
-export async function drainQuery(
-  query: Query,
-  addWrite: (batch: WriteBatch, reference: DocumentReference) => unknown,
-): Promise<void> {
-  for (;;) {
-    const { docs } = await query.select().limit(BATCH_SIZE).get();
-    if (docs.length === 0) {
-      return;
-    }
-    const batch = getDatabase().batch();
-    docs.forEach(({ ref }) => addWrite(batch, ref));
-    await batch.commit();
-  }
-}
 
 export async function deleteAnnotations(field: 'videoId' | 'playerId', id: string): Promise<void> {
   await Promise.all(
@@ -62,7 +44,10 @@ export async function readDeletableVideo(videoId: string, userId: string): Promi
   if (video) {
     await requirePlayerAccess(video.playerId, userId, 'playerOrStaff');
     if (!canDeleteVideo(video, userId)) {
-      throw createRefusal('notVideoOwner', 'Only the player or whoever filmed it can delete a video.');
+      throw createRefusal(
+        'notVideoOwner',
+        'Only the player or whoever filmed it can delete a video.',
+      );
     }
   }
   return video;

@@ -28,7 +28,10 @@ const CLIP_UPLOAD_LIMIT: RateLimit = {
   userMessage: 'You can start up to 500 uploads a day. Try this one again tomorrow.',
 };
 
-function isDeclaredUpload(video: Video, { key, byteCount, contentType }: UploadDescriptor): boolean {
+function isDeclaredUpload(
+  video: Video,
+  { key, byteCount, contentType }: UploadDescriptor,
+): boolean {
   return key === video.thumbKey
     ? contentType === THUMBNAIL_CONTENT_TYPE && byteCount <= MAX_THUMBNAIL_BYTES
     : contentType === video.contentType && byteCount === video.byteCount;

@@ -2,8 +2,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { User } from '../../../src/domain/account/user';
 import { videosCollection } from '../../../src/domain/video/schemas';
 import { getVideoPlayerId } from '../../../src/domain/video/videos';
+import { drainQuery } from '../core/drainQuery';
 import { getCollectionRef } from '../core/firebase';
-import { ANNOTATION_COLLECTIONS, deleteAnnotations, drainQuery, removeVideo } from './deletion';
+import { ANNOTATION_COLLECTIONS, deleteAnnotations, removeVideo } from './deletion';
 
 const CONCURRENT_DELETION_COUNT = 20;
 

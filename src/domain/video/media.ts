@@ -4,6 +4,8 @@ import { idSchema } from '../common/records';
 import { clipContentTypeSchema } from './schemas';
 
 export const THUMBNAIL_CONTENT_TYPE = 'image/jpeg';
+/** The longer side of a thumbnail, in pixels. */
+export const THUMBNAIL_SIZE = 512;
 export const MAX_THUMBNAIL_BYTES = 2_000_000;
 export const SIGNED_URL_LIFETIME_SEC = 900;
 export const MAX_SIGNED_KEY_COUNT = 100;
@@ -48,3 +50,11 @@ export const deleteVideoCallable = defineCallable(
   z.object({ videoId: idSchema }),
   emptySchema,
 );
+
+/** Obtains presigned URLs from the server, which checks the caller's access. */
+export interface MediaSigner {
+  signUpload(upload: UploadDescriptor): Promise<string>;
+  /** Resolves to null if the video is deleted or no longer shared with the caller. */
+  signDownload(key: string): Promise<string | null>;
+  signDeletion(key: string): Promise<string>;
+}
