@@ -26,7 +26,8 @@ export const CHANGEOVER_MENU: Menu = {
   'Banana and sports drink': { banana: [0.5, 1], sportsDrink: [0.5, 2] },
   'Pretzels and sports drink': { pretzels: [3, 6], sportsDrink: [0.5, 2] },
   'Raisins and pretzels': { raisins: [1, 4], pretzels: [2, 6] },
-  'Sports drink': { sportsDrink: [0.5, 3.5] },
+  'Sports drink': { sportsDrink: [0.5, 2] },
+  'Banana and pretzels': { banana: [0.5, 1], pretzels: [2, 6] },
   'Grapes and crackers': { grapes: [0.5, 1.5], crackers: [3, 8] },
   'Banana and raisins': { banana: [0.5, 1], raisins: [1, 4] },
   'Dates and sports drink': { dates: [1, 2], sportsDrink: [0.5, 2] },
@@ -48,8 +49,18 @@ export const PACKED_MEAL_MENU: Menu = {
   'Ham bagel': { bagel: [0.5, 2], ham: [2, 6], banana: [0, 1], appleJuice: [0, 1] },
   'Chicken pitta': { pitta: [0.5, 2], chicken: [0.25, 0.5], grapes: [0, 1], appleJuice: [0, 1] },
   'Tuna pasta box': { pasta: [0.5, 2.5], tuna: [0.5, 1], grapes: [0, 1], appleJuice: [0, 1] },
-  'Chicken rice box': { rice: [0.5, 3], chicken: [0.25, 0.5], grapes: [0, 1.5], appleJuice: [0, 1] },
-  'Bagel and Greek yogurt': { bagel: [0.5, 2], greekYogurt: [0.5, 1], honey: [0, 2], banana: [0, 1] },
+  'Chicken rice box': {
+    rice: [0.5, 3],
+    chicken: [0.25, 0.5],
+    grapes: [0, 1.5],
+    appleJuice: [0, 1],
+  },
+  'Bagel and Greek yogurt': {
+    bagel: [0.5, 2],
+    greekYogurt: [0.5, 1],
+    honey: [0, 2],
+    banana: [0, 1],
+  },
   'Tofu rice box': { rice: [0.5, 3], tofu: [0.25, 0.5], grapes: [0, 1.5], appleJuice: [0, 1] },
   'Tofu bagel': { bagel: [0.5, 2], tofu: [0.25, 0.5], grapes: [0, 1], appleJuice: [0, 1] },
 };
@@ -60,13 +71,24 @@ export const PLAIN_MEAL_MENU: Menu = {
 };
 
 export const RECOVERY_MENU: Menu = {
-  'Turkey sandwich and chocolate milk': { bread: [1, 4], turkey: [2, 6], chocolateMilk: [0.5, 1.5], banana: [0, 1] },
-  'Greek yogurt with fruit': { greekYogurt: [1, 1], strawberries: [0.5, 1], honey: [0, 1.5], granolaBar: [0, 1] },
+  'Turkey sandwich and chocolate milk': {
+    bread: [1, 4],
+    turkey: [2, 6],
+    chocolateMilk: [0.5, 1.5],
+    banana: [0, 1],
+  },
+  'Greek yogurt with fruit': {
+    greekYogurt: [1, 1],
+    strawberries: [0.5, 1],
+    honey: [0, 1.5],
+    granolaBar: [0, 1],
+  },
   'Chicken wrap': { wrap: [1, 3], chicken: [0.25, 0.5], orange: [0, 1], appleJuice: [0, 1] },
   'Cheese bagel and milk': { bagel: [0.5, 1.5], cheddar: [1, 2], milk: [0.5, 1], apple: [0, 1] },
   'Tuna sandwich': { brownBread: [1, 4], tuna: [0.5, 1], apple: [0, 1], orangeJuice: [0, 1] },
   'Egg sandwich and milk': { brownBread: [1, 4], egg: [1, 2], milk: [0.5, 1], banana: [0, 2] },
   'Chicken rice box': { rice: [0.5, 2.5], chicken: [0.5, 0.5], orange: [0, 1], appleJuice: [0, 1] },
+  'Cottage cheese and crackers': { cottageCheese: [0.5, 1], crackers: [4, 10], grapes: [0, 1.5] },
   'Tofu noodle box': { noodles: [0.25, 2.5], tofu: [0.5, 0.5], carrot: [0, 0.5], orange: [0, 1] },
   'Edamame and chocolate milk': { edamame: [0.5, 1], chocolateMilk: [0.5, 1.5], banana: [0, 1] },
   'Lentil salad box': { lentils: [0.5, 1.25], seeds: [0, 4], rice: [0, 1.5], orange: [0, 1] },

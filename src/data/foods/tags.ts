@@ -1,6 +1,15 @@
 import type { FoodId } from './nutrients';
 
-const BAKED_WHEAT: FoodId[] = ['bread', 'brownBread', 'bagel', 'pitta', 'wrap', 'pretzels', 'crackers', 'granolaBar'];
+const BAKED_WHEAT: FoodId[] = [
+  'bread',
+  'brownBread',
+  'bagel',
+  'pitta',
+  'wrap',
+  'pretzels',
+  'crackers',
+  'granolaBar',
+];
 const BAKED: FoodId[] = [...BAKED_WHEAT, 'glutenFreeBread'];
 const PROCESSED_MEAT: FoodId[] = ['turkey', 'ham', 'beef'];
 const FISH: FoodId[] = ['tuna', 'salmon'];
@@ -47,11 +56,38 @@ export const SUBSTITUTE_FOOD_IDS: Partial<Record<FoodId, FoodId>> = {
   pasta: 'glutenFreePasta',
 };
 
-export const DRINK_FOOD_IDS: FoodId[] = ['sportsDrink', 'orangeJuice', 'appleJuice', 'milk', 'chocolateMilk', 'soyMilk', 'chocolateSoyMilk'];
+export const DRINK_FOOD_IDS: FoodId[] = [
+  'sportsDrink',
+  'orangeJuice',
+  'appleJuice',
+  'milk',
+  'chocolateMilk',
+  'soyMilk',
+  'chocolateSoyMilk',
+];
 
-const COOKED_GRAINS: FoodId[] = ['rice', 'pasta', 'glutenFreePasta', 'noodles', 'couscous', 'quinoa'];
+const COOKED_GRAINS: FoodId[] = [
+  'rice',
+  'pasta',
+  'glutenFreePasta',
+  'noodles',
+  'couscous',
+  'quinoa',
+];
 
-export const PERISHABLE_FOOD_IDS: FoodId[] = [...MEAT_AND_FISH, ...DAIRY, ...SOY, ...PULSES, ...COOKED_GRAINS, 'egg', 'hummus', 'watermelon'];
+export const PERISHABLE_FOOD_IDS: FoodId[] = [
+  ...MEAT_AND_FISH,
+  ...DAIRY,
+  ...SOY,
+  ...PULSES,
+  ...COOKED_GRAINS,
+  'egg',
+  'hummus',
+  'watermelon',
+];
 
-/** Foods that many children refuse. A dish with one is a swap before it is a first suggestion. */
-export const UNFAMILIAR_FOOD_IDS: FoodId[] = [...PULSES, 'tofu', 'edamame', 'quinoa', 'cottageCheese', 'dates', 'seeds'];
+/** A dish with one of these is a swap before it is a first suggestion. */
+export const SECOND_CHOICE_FOOD_IDS: FoodId[] = ['sportsDrink', 'dates', 'cottageCheese'];
+
+/** Second choices for a player who eats meat. */
+export const PLANT_PROTEIN_FOOD_IDS: FoodId[] = [...PULSES, 'tofu', 'edamame', 'quinoa', 'seeds'];

@@ -1,8 +1,12 @@
 import type { FoodId, Recipe } from '../../data/foods/nutrients';
-import { SUBSTITUTE_FOOD_IDS, UNFAMILIAR_FOOD_IDS } from '../../data/foods/tags';
+import {
+  PLANT_PROTEIN_FOOD_IDS,
+  SECOND_CHOICE_FOOD_IDS,
+  SUBSTITUTE_FOOD_IDS,
+} from '../../data/foods/tags';
 import { toEpochDay } from '../common/dates';
 import { computeSum } from '../common/statistics';
-import { type Food, FOODS, getExcludedFoodIds, type MenuName, MENUS, sumNutrient } from './foods';
+import { FOODS, getExcludedFoodIds, type MenuName, MENUS, sumNutrient } from './foods';
 import type { Dish, PlanDay, StepDraft } from './planTypes';
 import { type Ingredient, solvePortions } from './portions';
 import type { Exclusions } from './schemas';
@@ -17,7 +21,8 @@ type MenuReader = (menuName: MenuName) => Candidate[];
 /** The carbohydrate that one changeover recipe covers. Longer play multiplies its ranges. */
 const CHANGEOVER_RECIPE_G = 60;
 const SALTY_SODIUM_MG_PER_G = 4;
-const UNFAMILIAR_PENALTY = 2;
+/** Penalties are in units of one repeated food. */
+const SECOND_CHOICE_PENALTY = 1.5;
 const UNSALTED_PENALTY = 10;
 
 function resolveRecipe(recipe: Recipe, excludedIds: Set<FoodId>): Ingredient[] | null {
@@ -45,7 +50,10 @@ function createMenuReader(exclusions: Exclusions): MenuReader {
     }));
 }
 
-function solveDish({ name, ingredients }: Candidate, { kind, fuel, fluidMl }: StepDraft): Dish | null {
+function solveDish(
+  { name, ingredients }: Candidate,
+  { kind, fuel, fluidMl }: StepDraft,
+): Dish | null {
   if (!fuel) {
     return null;
   }
@@ -72,60 +80,61 @@ export function listDishOptions(step: StepDraft, exclusions: Exclusions): Dish[]
   return listFittingDishes(step, createMenuReader(exclusions));
 }
 
-/** Picks, from the first menu that has a fitting dish, the one that least repeats the day's foods. */
-function suggestDish(step: StepDraft, readMenu: MenuReader, useCounts: Map<FoodId, number>, rotation: number): Dish | null {
-  const computePenalty = (items: { food: Food }[]): number =>
-    computeSum(items.map(({ food }) => useCounts.get(food.id) ?? 0)) +
-    (items.some(({ food }) => UNFAMILIAR_FOOD_IDS.includes(food.id)) ? UNFAMILIAR_PENALTY : 0);
+/** Picks, from the first menu that has a fitting dish, one that least repeats the day's foods. */
+function suggestDish(
+  step: StepDraft,
+  readMenu: MenuReader,
+  foodPenalties: Map<FoodId, number>,
+  rotation: number,
+): Dish | null {
   const minSodiumMg = step.fuel?.prefersSalt ? SALTY_SODIUM_MG_PER_G * step.fuel.carbohydrateG : 0;
-
   for (const menuName of step.fuel?.menuNames ?? []) {
-    const candidates = readMenu(menuName);
-    let bestDish: Dish | null = null;
-    let bestPenalty = Infinity;
-    for (let offset = 0; offset < candidates.length; offset += 1) {
-      const candidate = candidates[(rotation + offset) % candidates.length];
-      const minPenalty = computePenalty(candidate.ingredients.filter(item => item.minUnitCount > 0));
-      const dish: Dish | null = minPenalty < bestPenalty ? solveDish(candidate, step) : null;
-      if (dish) {
-        const lacksSalt = sumNutrient(dish.servings, 'sodiumMg') < minSodiumMg;
-        const penalty: number = computePenalty(dish.servings) + (lacksSalt ? UNSALTED_PENALTY : 0);
-        if (penalty < bestPenalty) {
-          bestDish = dish;
-          bestPenalty = penalty;
-        }
-      }
-    }
-    if (bestDish) {
-      return bestDish;
+    const dishes = readMenu(menuName).flatMap(candidate => solveDish(candidate, step) ?? []);
+    const penalties = dishes.map(
+      ({ servings }) =>
+        computeSum(servings.map(({ food }) => foodPenalties.get(food.id) ?? 0)) +
+        (sumNutrient(servings, 'sodiumMg') < minSodiumMg ? UNSALTED_PENALTY : 0),
+    );
+    const minPenalty = Math.min(...penalties);
+    const bestDishes = dishes.filter((_, index) => penalties[index] === minPenalty);
+    if (bestDishes.length > 0) {
+      return bestDishes[rotation % bestDishes.length];
     }
   }
   return null;
+}
+
+function buildInitialPenalties({ diet }: Exclusions): Map<FoodId, number> {
+  const isMeatFree = diet === 'vegetarian' || diet === 'vegan';
+  const foodIds = [...SECOND_CHOICE_FOOD_IDS, ...(isMeatFree ? [] : PLANT_PROTEIN_FOOD_IDS)];
+  return new Map(foodIds.map(id => [id, SECOND_CHOICE_PENALTY]));
 }
 
 /**
  * Returns the dish of each step by its key. The result depends only on the arguments, so every
  * phone shows the same plan. A swap changes no other step, because that food may be packed.
  */
-export function selectDishes(steps: StepDraft[], day: PlanDay, exclusions: Exclusions): Map<string, Dish | null> {
+export function selectDishes(
+  steps: StepDraft[],
+  day: PlanDay,
+  exclusions: Exclusions,
+): Map<string, Dish | null> {
   const readMenu = createMenuReader(exclusions);
   const rotation = Math.abs(toEpochDay(day.date));
-  // Bag and kitchen are varied separately, so a meal that a delay adds does not change the bag.
-  const packedUseCounts = new Map<FoodId, number>();
-  const homeUseCounts = new Map<FoodId, number>();
-  // Dinner goes first, so that it equals "the evening before" in the next day's plan.
-  const orderedSteps = [
-    ...steps.filter(step => step.mealSlot === 'dinner'),
-    ...steps.filter(step => step.mealSlot !== 'dinner'),
-  ];
-  return new Map(
-    orderedSteps.map(step => {
-      const useCounts = step.isPacked ? packedUseCounts : homeUseCounts;
-      const suggestion = suggestDish(step, readMenu, useCounts, rotation);
-      suggestion?.servings.forEach(({ food }) => useCounts.set(food.id, (useCounts.get(food.id) ?? 0) + 1));
-      const swappedName = day.dishNamesByStepKey[step.key];
-      const [swappedDish] = swappedName ? listFittingDishes(step, readMenu, swappedName) : [];
-      return [step.key, swappedDish ?? suggestion];
-    }),
-  );
+  const foodPenalties = buildInitialPenalties(exclusions);
+  // Dinner goes first, so that it equals "the evening before" in the next day's plan. Packed food
+  // goes next, so that a meal at home that a delay adds or removes does not change the bag.
+  const getRank = ({ mealSlot, isPacked }: StepDraft): number =>
+    mealSlot === 'dinner' ? 0 : isPacked ? 1 : 2;
+  const dishes = new Map<string, Dish | null>();
+  for (const step of [...steps].sort((left, right) => getRank(left) - getRank(right))) {
+    const suggestion = suggestDish(step, readMenu, foodPenalties, rotation);
+    suggestion?.servings.forEach(({ food }) =>
+      foodPenalties.set(food.id, (foodPenalties.get(food.id) ?? 0) + 1),
+    );
+    const swappedName = day.dishNamesByStepKey[step.key];
+    const [swappedDish] = swappedName ? listFittingDishes(step, readMenu, swappedName) : [];
+    dishes.set(step.key, swappedDish ?? suggestion);
+  }
+  return dishes;
 }

@@ -12,7 +12,10 @@ const MIN_HEAT_BREAK_MIN = 120;
 const PRE_COOLING_LEAD_MIN = 15;
 const REST_DAY_COOLING_MINUTE = toMinute('14:00');
 
-function buildLowHydrationSteps({ profile, day, blocks: [block] }: DayContext, wakeMinute: number): StepDraft[] {
+function buildLowHydrationSteps(
+  { profile, day, blocks: [block] }: DayContext,
+  wakeMinute: number,
+): StepDraft[] {
   if (!day.isHydrationLow || !block) {
     return [];
   }
@@ -34,7 +37,8 @@ function buildLowHydrationSteps({ profile, day, blocks: [block] }: DayContext, w
 function buildRehydrationSteps({ profile, day, blocks, fluidRate }: DayContext): StepDraft[] {
   const block = blocks.at(-1);
   const sweatRate = findSweatRate(profile.sweatTests, day.date, day.isHotDay) ?? 0;
-  const hours = computeSum(blocks.map(({ startMinute, endMinute }) => endMinute - startMinute)) / 60;
+  const hours =
+    computeSum(blocks.map(({ startMinute, endMinute }) => endMinute - startMinute)) / 60;
   const deficitMl = roundToMultiple((sweatRate - fluidRate.mlPerHour) * hours, 50);
   if (!block || deficitMl <= 0) {
     return [];
@@ -77,7 +81,8 @@ function buildCoolingSteps({ blocks, mealDrinkMl }: DayContext): StepDraft[] {
   const laterSteps = blocks.flatMap((block, index): StepDraft | [] => {
     const nextBlock = blocks.at(index + 1);
     const gapMin = (nextBlock?.startMinute ?? Infinity) - block.endMinute;
-    const isBreakShort = nextBlock?.isTimed && nextBlock.session.type === 'match' && gapMin < MIN_HEAT_BREAK_MIN;
+    const isBreakShort =
+      nextBlock?.isTimed && nextBlock.session.type === 'match' && gapMin < MIN_HEAT_BREAK_MIN;
     return gapMin < MIN_BREAK_MIN
       ? []
       : {

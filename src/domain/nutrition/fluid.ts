@@ -57,7 +57,11 @@ export function computeFluidRate(
   if (isHotDay && sweatRate === null) {
     // Without this floor, the hot-day switch would lower the fluid of a player who sweats heavily.
     const mildRate = findSweatRate(sweatTests, date, false) ?? 0;
-    reasons.push(mildRate > rate ? 'A quarter more than the mild-weather sweat test, because it is hot.' : 'A quarter more because it is hot.');
+    reasons.push(
+      mildRate > rate
+        ? 'A quarter more than the mild-weather sweat test, because it is hot.'
+        : 'A quarter more because it is hot.',
+    );
     rate = Math.max(rate, mildRate) * HEAT_FACTOR;
   }
   const maxRate = isLowWeight ? DEFAULT_ML_PER_HOUR : limitMlPerHour;
@@ -75,7 +79,10 @@ export function computeFluidRate(
 }
 
 /** Returns the fluid of `step` in the 60 minutes from `startMinute`, both ends included. */
-function computeFluidInHour({ kind, block, minute, fluidMl }: StepDraft, startMinute: number): number {
+function computeFluidInHour(
+  { kind, block, minute, fluidMl }: StepDraft,
+  startMinute: number,
+): number {
   const endMinute = startMinute + 60;
   if (kind === 'play' && block) {
     const overlapMin = Math.min(endMinute, block.endMinute) - Math.max(startMinute, minute);
@@ -86,25 +93,37 @@ function computeFluidInHour({ kind, block, minute, fluidMl }: StepDraft, startMi
 
 /** Returns the most fluid that `steps` put into any 60 minutes that contain `minute`. */
 function computePeakFluid(steps: StepDraft[], minute: number): number {
-  const nearbySteps = steps.filter(step => computeFluidInHour(step, minute - 60) + computeFluidInHour(step, minute) > 0);
+  const nearbySteps = steps.filter(
+    step => computeFluidInHour(step, minute - 60) + computeFluidInHour(step, minute) > 0,
+  );
   // The total is piecewise linear, so it peaks where an end of the window meets an end of a step.
   const startMinutes = nearbySteps
     .flatMap(step => [step.minute, step.block?.endMinute ?? minute])
     .concat(minute)
     .flatMap(edge => [edge - 60, edge])
     .filter(start => start >= minute - 60 && start <= minute);
-  return Math.max(...startMinutes.map(start => computeSum(nearbySteps.map(step => computeFluidInHour(step, start)))));
+  return Math.max(
+    ...startMinutes.map(start =>
+      computeSum(nearbySteps.map(step => computeFluidInHour(step, start))),
+    ),
+  );
 }
 
 /** Reduces the drinks around play until no 60 minutes exceed `limitMl`. Keeps the order of `steps`. */
 export function applyHourlyLimit(steps: StepDraft[], limitMl: number): StepDraft[] {
-  const limitedSteps = new Map(steps.filter(({ kind }) => kind === 'play').map(step => [step, step]));
+  const limitedSteps = new Map(
+    steps.filter(({ kind }) => kind === 'play').map(step => [step, step]),
+  );
   // A step that is only a drink takes its share before the drinks that accompany food.
   for (const step of [...steps.filter(({ kind }) => kind === 'drink'), ...steps]) {
     if (!limitedSteps.has(step) && step.fluidMl > 0) {
-      const spareMl = Math.max(0, limitMl - computePeakFluid([...limitedSteps.values()], step.minute));
+      const spareMl = Math.max(
+        0,
+        limitMl - computePeakFluid([...limitedSteps.values()], step.minute),
+      );
       const fluidMl = Math.floor(spareMl / DRINK_INCREMENT_ML) * DRINK_INCREMENT_ML;
-      const note = `${step.note ?? ''} Less to drink here keeps this hour within the safe limit.`.trim();
+      const note =
+        `${step.note ?? ''} Less to drink here keeps this hour within the safe limit.`.trim();
       limitedSteps.set(step, step.fluidMl > spareMl ? { ...step, fluidMl, note } : step);
     }
   }

@@ -1,7 +1,25 @@
-import { BREAKFAST_MENU, DINNER_MENU, LIGHT_MEAL_MENU, LUNCH_MENU, PLAIN_BREAKFAST_MENU } from '../../data/foods/homeMenus';
+import {
+  BREAKFAST_MENU,
+  DINNER_MENU,
+  LIGHT_MEAL_MENU,
+  LUNCH_MENU,
+  PLAIN_BREAKFAST_MENU,
+} from '../../data/foods/homeMenus';
 import { FOOD_ROWS, type FoodId, type FoodUnit } from '../../data/foods/nutrients';
-import { BREAK_MENU, CHANGEOVER_MENU, PACKED_MEAL_MENU, PLAIN_MEAL_MENU, RECOVERY_MENU, SNACK_MENU, TOP_UP_MENU } from '../../data/foods/portableMenus';
-import { DRINK_FOOD_IDS, EXCLUDED_FOOD_IDS_BY_DIET, FOOD_IDS_BY_ALLERGEN } from '../../data/foods/tags';
+import {
+  BREAK_MENU,
+  CHANGEOVER_MENU,
+  PACKED_MEAL_MENU,
+  PLAIN_MEAL_MENU,
+  RECOVERY_MENU,
+  SNACK_MENU,
+  TOP_UP_MENU,
+} from '../../data/foods/portableMenus';
+import {
+  DRINK_FOOD_IDS,
+  EXCLUDED_FOOD_IDS_BY_DIET,
+  FOOD_IDS_BY_ALLERGEN,
+} from '../../data/foods/tags';
 import { computeSum } from '../common/statistics';
 import type { Exclusions } from './schemas';
 
@@ -49,7 +67,9 @@ export interface Serving {
 
 function buildFood(id: FoodId): Food {
   const [name, ndbNumber, unitsPerPortion, unit, unitIncrement, ...amounts] = FOOD_ROWS[id];
-  const [carbohydrateG, proteinG, fatG, fibreG, sodiumMg] = amounts.map(amount => amount / unitsPerPortion);
+  const [carbohydrateG, proteinG, fatG, fibreG, sodiumMg] = amounts.map(
+    amount => amount / unitsPerPortion,
+  );
   const fluidMl = DRINK_FOOD_IDS.includes(id) ? CUP_ML : 0;
   const nutrients = { carbohydrateG, proteinG, fatG, fibreG, sodiumMg, fluidMl };
   return { id, name, ndbNumber, unit, unitsPerPortion, unitIncrement, ...nutrients };

@@ -1,5 +1,5 @@
 import { formatCount, formatList, formatNumber } from '../common/format';
-import { roundToMultiple } from '../common/statistics';
+import { computeSum, roundToMultiple } from '../common/statistics';
 import type { Food, Serving } from './foods';
 import type { DayType, Dish, FuelTarget, NutritionPlan, PlanStep } from './planTypes';
 import { ALLERGEN_LABELS, DIET_LABELS, type Exclusions } from './schemas';
@@ -11,7 +11,8 @@ export const DAY_TYPE_LABELS: Record<DayType, string> = {
 };
 
 export const CHECK_LABELS_MESSAGE = 'Brands differ, so always check the label for allergens.';
-export const NO_DISH_MESSAGE = 'Nothing on our food list fits this step with these allergies and this diet. Choose a usual safe food with an adult.';
+export const NO_DISH_MESSAGE =
+  'Nothing on our food list fits this step with these allergies and this diet. Choose a usual safe food with an adult.';
 
 const QUARTER_GLYPHS = ['', '¼', '½', '¾'];
 const MOUTHFUL_ML = 25;
@@ -30,7 +31,9 @@ function formatFoodName({ name }: Food): string {
 
 /** Examples: "2 bananas", "1½ cups of cooked pasta". */
 export function formatServing({ food, unitCount }: Serving): string {
-  return food.unit === 'item' ? formatQuantity(unitCount, formatFoodName(food)) : `${formatQuantity(unitCount, food.unit)} of ${formatFoodName(food)}`;
+  return food.unit === 'item'
+    ? formatQuantity(unitCount, formatFoodName(food))
+    : `${formatQuantity(unitCount, food.unit)} of ${formatFoodName(food)}`;
 }
 
 export function formatServings({ servings }: Dish): string {
@@ -45,7 +48,10 @@ export function formatBottles(volumeMl: number, bottleMl: number): string {
   return formatQuantity(volumeMl / bottleMl, 'bottle');
 }
 
-export function formatFuel({ carbohydrateG, proteinG }: Pick<FuelTarget, 'carbohydrateG' | 'proteinG'>): string {
+export function formatFuel({
+  carbohydrateG,
+  proteinG,
+}: Pick<FuelTarget, 'carbohydrateG' | 'proteinG'>): string {
   return `${carbohydrateG} g carbohydrate${proteinG > 0 ? ` + ${proteinG} g protein` : ''}`;
 }
 
@@ -61,9 +67,13 @@ export function formatExclusions(exclusions: Exclusions | null): string {
 
 /** Example: "750 ml (1½ bottles): the sports drink, then water". */
 export function formatStepDrink({ fluidMl, dish }: PlanStep, { profile }: NutritionPlan): string {
-  const drinkNames = (dish?.servings ?? []).filter(({ food }) => food.fluidMl > 0).map(({ food }) => formatFoodName(food));
+  const drinkNames = (dish?.servings ?? [])
+    .filter(({ food }) => food.fluidMl > 0)
+    .map(({ food }) => formatFoodName(food));
   const amount = `${formatVolume(Math.max(10, roundToMultiple(fluidMl, 10)))} (${formatBottles(fluidMl, profile.bottleMl)})`;
-  return drinkNames.length > 0 ? `${amount}, counting the ${formatList(drinkNames)}` : `${amount} of water`;
+  return drinkNames.length > 0
+    ? `${amount}, counting the ${formatList(drinkNames)}`
+    : `${amount} of water`;
 }
 
 /** Example: "80 ml (3 mouthfuls) each changeover". */
@@ -76,6 +86,22 @@ export function formatChangeoverDrink({ fluidRate }: NutritionPlan, isMatch: boo
 /** Describes a step in one line, for the Today card and reminders. */
 export function formatStepSummary(step: PlanStep, plan: NutritionPlan): string {
   const { kind, block, dish, fuel, fluidMl } = step;
-  const drink = kind === 'play' ? formatChangeoverDrink(plan, block?.session.type === 'match') : `${formatVolume(fluidMl)} to drink`;
-  return [dish?.name ?? (fuel && formatFuel(fuel)), fluidMl > 0 && drink].filter(Boolean).join(' · ');
+  const drink =
+    kind === 'play'
+      ? formatChangeoverDrink(plan, block?.session.type === 'match')
+      : `${formatVolume(fluidMl)} to drink`;
+  return [dish?.name ?? (fuel && formatFuel(fuel)), fluidMl > 0 && drink]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Example: "Drinks with food, plus 750 ml in play." */
+export function formatDrinkTargetReason({ steps, day }: NutritionPlan): string {
+  const playMl = computeSum(steps.map(({ kind, fluidMl }) => (kind === 'play' ? fluidMl : 0)));
+  const additions = [
+    ...(playMl > 0 ? [`${formatVolume(roundToMultiple(playMl, 10))} in play`] : []),
+    ...(playMl > 0 && day.isHydrationLow ? ['one extra for low hydration'] : []),
+  ];
+  const heatNote = day.isHotDay ? ' Set for a hot day.' : '';
+  return `Drinks with food${additions.length > 0 ? `, plus ${formatList(additions)}` : ''}.${heatNote}`;
 }

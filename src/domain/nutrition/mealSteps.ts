@@ -11,7 +11,10 @@ interface TimeWindow {
   latestMinute: number;
 }
 
-function buildWindow(title: string, ...times: [earliest: string, usual: string, latest: string]): TimeWindow {
+function buildWindow(
+  title: string,
+  ...times: [earliest: string, usual: string, latest: string]
+): TimeWindow {
   const [earliestMinute, usualMinute, latestMinute] = times.map(toMinute);
   return { title, earliestMinute, usualMinute, latestMinute };
 }
@@ -40,7 +43,10 @@ const SNACK_INTERVAL_MIN = 120;
 const SEARCH_INCREMENT_MIN = 15;
 
 export function findMealSlot(minute: number): MealSlot | undefined {
-  return MEAL_SLOTS.find(slot => minute >= MEAL_WINDOWS[slot].earliestMinute && minute <= MEAL_WINDOWS[slot].latestMinute);
+  return MEAL_SLOTS.find(
+    slot =>
+      minute >= MEAL_WINDOWS[slot].earliestMinute && minute <= MEAL_WINDOWS[slot].latestMinute,
+  );
 }
 
 export function getLightMenus(mealSlot: MealSlot | undefined): MenuName[] {
@@ -48,7 +54,10 @@ export function getLightMenus(mealSlot: MealSlot | undefined): MenuName[] {
 }
 
 /** Returns the minute of `window` that is closest to its usual time and satisfies `isFree`. */
-function findFreeMinute({ earliestMinute, usualMinute, latestMinute }: TimeWindow, isFree: (minute: number) => boolean): number | null {
+function findFreeMinute(
+  { earliestMinute, usualMinute, latestMinute }: TimeWindow,
+  isFree: (minute: number) => boolean,
+): number | null {
   for (let offset = 0; offset <= latestMinute - earliestMinute; offset += SEARCH_INCREMENT_MIN) {
     for (const minute of [usualMinute + offset, usualMinute - offset]) {
       if (minute >= earliestMinute && minute <= latestMinute && isFree(minute)) {
@@ -62,11 +71,17 @@ function findFreeMinute({ earliestMinute, usualMinute, latestMinute }: TimeWindo
 /** Everything that precedes a match is light. Before training, only the last four hours are. */
 function isBeforePlay(minute: number, blocks: PlayBlock[]): boolean {
   return blocks.some(
-    ({ session, startMinute }) => minute < startMinute && (session.type === 'match' || startMinute - minute <= MAX_MEAL_LEAD_MIN),
+    ({ session, startMinute }) =>
+      minute < startMinute &&
+      (session.type === 'match' || startMinute - minute <= MAX_MEAL_LEAD_MIN),
   );
 }
 
-function buildMeal({ profile, blocks, mealDrinkMl, isMatchTomorrow }: DayContext, mealSlot: MealSlot, minute: number): StepDraft {
+function buildMeal(
+  { profile, blocks, mealDrinkMl, isMatchTomorrow }: DayContext,
+  mealSlot: MealSlot,
+  minute: number,
+): StepDraft {
   const isLight = isBeforePlay(minute, blocks);
   const isEveningBefore = mealSlot === 'dinner' && isMatchTomorrow;
   const usualRuleName = blocks.length > 0 ? 'activeDayMeal' : 'restDayMeal';
@@ -79,7 +94,10 @@ function buildMeal({ profile, blocks, mealDrinkMl, isMatchTomorrow }: DayContext
     fluidMl: mealDrinkMl,
     note: isEveningBefore ? 'A bigger dinner stores fuel for the next day’s match.' : undefined,
     fuel: {
-      carbohydrateG: computeCarbohydrate(isEveningBefore ? 'eveningBefore' : usualRuleName, profile.weightKg),
+      carbohydrateG: computeCarbohydrate(
+        isEveningBefore ? 'eveningBefore' : usualRuleName,
+        profile.weightKg,
+      ),
       proteinG: isLight ? 0 : computeMealProtein(mealSlot, profile.weightKg),
       menuNames: isLight ? getLightMenus(mealSlot) : MEAL_MENUS[mealSlot],
       isBeforePlay: isLight,
@@ -88,19 +106,34 @@ function buildMeal({ profile, blocks, mealDrinkMl, isMatchTomorrow }: DayContext
 }
 
 /** Fits the ordinary meals and snacks into the time that `playSteps` and `easyBlocks` leave. */
-export function buildMealSteps(context: DayContext, playSteps: StepDraft[], easyBlocks: PlayBlock[]): StepDraft[] {
+export function buildMealSteps(
+  context: DayContext,
+  playSteps: StepDraft[],
+  easyBlocks: PlayBlock[],
+): StepDraft[] {
   const { profile, blocks, mealDrinkMl } = context;
   const foodSteps = playSteps.filter(({ kind }) => kind !== 'play');
   const isOutsidePlay = (minute: number): boolean =>
-    blocks.every(block => minute <= block.startMinute - MIN_MEAL_LEAD_MIN || minute > block.endMinute) &&
-    easyBlocks.every(block => minute <= block.startMinute - 30 || minute > block.endMinute);
-  const findMinute = (window: TimeWindow, getIntervalMin: (step: StepDraft) => number): number | null =>
-    findFreeMinute(window, minute => isOutsidePlay(minute) && foodSteps.every(step => Math.abs(step.minute - minute) >= getIntervalMin(step)));
+    blocks.every(
+      block => minute <= block.startMinute - MIN_MEAL_LEAD_MIN || minute > block.endMinute,
+    ) && easyBlocks.every(block => minute <= block.startMinute - 30 || minute > block.endMinute);
+  const findMinute = (
+    window: TimeWindow,
+    getIntervalMin: (step: StepDraft) => number,
+  ): number | null =>
+    findFreeMinute(
+      window,
+      minute =>
+        isOutsidePlay(minute) &&
+        foodSteps.every(step => Math.abs(step.minute - minute) >= getIntervalMin(step)),
+    );
 
   for (const mealSlot of MEAL_SLOTS) {
     const minute = foodSteps.some(step => step.mealSlot === mealSlot)
       ? null
-      : findMinute(MEAL_WINDOWS[mealSlot], ({ kind }) => (kind === 'meal' ? MEAL_TO_MEAL_MIN : MEAL_TO_SNACK_MIN));
+      : findMinute(MEAL_WINDOWS[mealSlot], ({ kind }) =>
+          kind === 'meal' ? MEAL_TO_MEAL_MIN : MEAL_TO_SNACK_MIN,
+        );
     if (minute !== null) {
       foodSteps.push(buildMeal(context, mealSlot, minute));
     }

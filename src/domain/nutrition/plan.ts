@@ -7,7 +7,15 @@ import { applyHourlyLimit, computeFluidRate, getAgeBand } from './fluid';
 import { computeCarbohydrate, RECOVERY_PROTEIN_G } from './fuel';
 import { buildMealSteps, MEAL_WINDOWS } from './mealSteps';
 import { formatMinute } from './minutes';
-import type { DayContext, NutritionPlan, NutritionProfile, PlanDay, PlanInput, PlanStep, StepDraft } from './planTypes';
+import type {
+  DayContext,
+  NutritionPlan,
+  NutritionProfile,
+  PlanDay,
+  PlanInput,
+  PlanStep,
+  StepDraft,
+} from './planTypes';
 import { buildPlayBlocks, getDayType } from './playBlocks';
 import { buildPlaySteps } from './playSteps';
 
@@ -21,20 +29,29 @@ export function buildEmptyDay(date: DateKey): PlanDay {
   return { date, sessions: [], isHotDay: false, isHydrationLow: false, dishNamesByStepKey: {} };
 }
 
-function buildDayDraft(profile: NutritionProfile, day: PlanDay, isMatchTomorrow: boolean): DayDraft {
+function buildDayDraft(
+  profile: NutritionProfile,
+  day: PlanDay,
+  isMatchTomorrow: boolean,
+): DayDraft {
   const { blocks, easyBlocks } = buildPlayBlocks(day.sessions);
   const fluidRate = computeFluidRate(profile, day);
   const { mealDrinkMl } = getAgeBand(profile.birthYear, day.date);
   const context = { profile, day, blocks, fluidRate, mealDrinkMl, isMatchTomorrow };
   const playSteps = buildPlaySteps(context);
   const baseSteps = [...playSteps, ...buildMealSteps(context, playSteps, easyBlocks)];
-  const steps = [...baseSteps, ...buildExtraSteps(context, baseSteps)].sort((left, right) => left.minute - right.minute);
+  const steps = [...baseSteps, ...buildExtraSteps(context, baseSteps)].sort(
+    (left, right) => left.minute - right.minute,
+  );
   return { ...context, steps: applyHourlyLimit(steps, fluidRate.limitMlPerHour) };
 }
 
-function formatRelativeTime({ kind, minute, block }: StepDraft): string {
+function formatRelativeTime({ kind, minute, block, mealSlot }: StepDraft): string {
   if (!block) {
     const { lunch, dinner } = MEAL_WINDOWS;
+    if (mealSlot === 'lunch') {
+      return 'Midday';
+    }
     if (minute < lunch.earliestMinute) {
       return 'Morning';
     }
@@ -46,7 +63,9 @@ function formatRelativeTime({ kind, minute, block }: StepDraft): string {
   if (minute < block.startMinute) {
     return `${formatDuration(block.startMinute - minute)} before`;
   }
-  return minute === block.endMinute ? 'Straight after' : `${formatDuration(minute - block.endMinute)} after`;
+  return minute === block.endMinute
+    ? 'Straight after'
+    : `${formatDuration(minute - block.endMinute)} after`;
 }
 
 function completeSteps({ profile, day, blocks }: DayContext, steps: StepDraft[]): PlanStep[] {
@@ -66,9 +85,14 @@ function completeSteps({ profile, day, blocks }: DayContext, steps: StepDraft[])
 }
 
 /** Takes the dinner from the previous day's own plan, so that the two plans agree. */
-function buildEveningBefore({ profile, previousDay }: PlanInput, { blocks, steps }: DayDraft): PlanStep[] {
+function buildEveningBefore(
+  { profile, previousDay }: PlanInput,
+  { blocks, steps }: DayDraft,
+): PlanStep[] {
   const draft = buildDayDraft(profile, previousDay, true);
-  const dinner = draft.steps.find(({ mealSlot, minute }) => mealSlot === 'dinner' && minute - MINUTES_PER_DAY < steps[0].minute);
+  const dinner = draft.steps.find(
+    ({ mealSlot, minute }) => mealSlot === 'dinner' && minute - MINUTES_PER_DAY < steps[0].minute,
+  );
   return completeSteps(draft, dinner ? [dinner] : []).map(step => ({
     ...step,
     kind: 'meal',
@@ -95,6 +119,9 @@ export function buildNutritionPlan(input: PlanInput): NutritionPlan {
     fluidRate: draft.fluidRate,
     drinkTargetMl: totalFluidMl - (totalFluidMl % DRINK_TARGET_INCREMENT_ML),
     blocks: draft.blocks,
-    steps: [...(dayType === 'matchday' ? buildEveningBefore(input, draft) : []), ...completeSteps(draft, draft.steps)],
+    steps: [
+      ...(dayType === 'matchday' ? buildEveningBefore(input, draft) : []),
+      ...completeSteps(draft, draft.steps),
+    ],
   };
 }

@@ -4,13 +4,21 @@ import { listActiveSessions, type Schedule } from '../training/schedule';
 import type { Competition, Session, SessionDetails } from '../training/schemas';
 import { toMinute } from './minutes';
 import { buildEmptyDay } from './plan';
-import type { DayType, NutritionProfile, NutritionSettings, PlanDay, PlanInput, PlanSession } from './planTypes';
+import type {
+  DayType,
+  NutritionPlan,
+  NutritionProfile,
+  NutritionSettings,
+  PlanDay,
+  PlanInput,
+  PlanSession,
+} from './planTypes';
 import { getDayType } from './playBlocks';
-import type { AdjustmentRecord, NutritionSetting } from './schemas';
+import type { AdjustmentRecord, MatchesAnswer, NutritionSetting } from './schemas';
 import { applyTimingChange, isTimingChange } from './timing';
 
 const DEFAULT_BOTTLE_ML = 500;
-const DEFAULT_DURATION_MIN = 90;
+export const DEFAULT_DURATION_MIN = 90;
 const LOW_HYDRATION_SCORE = 2;
 
 /** The stored records that a plan is built from. */
@@ -19,6 +27,16 @@ export interface PlanSources {
   schedule: Schedule;
   adjustments: readonly AdjustmentRecord[];
   wellnessLog: { date: DateKey; hydration: number } | null;
+}
+
+export interface DishSwap {
+  planDate: DateKey;
+  stepKey: string;
+  dishName: string;
+}
+
+function indexDishNames(swaps: Omit<DishSwap, 'planDate'>[]): Record<string, string> {
+  return Object.fromEntries(swaps.map(({ stepKey, dishName }) => [stepKey, dishName]));
 }
 
 export function mergeSettings(settings: NutritionSetting[]): NutritionSettings {
@@ -38,8 +56,12 @@ export function buildPlanSession(
   return { id, type, scheduledTime: startTime, startMinute, durationMin, state };
 }
 
-function buildUntimedSession(type: PlanSession['type'], index: number): PlanSession {
-  return buildPlanSession(`${type}${index}`, { type, startTime: null, durationMin: DEFAULT_DURATION_MIN });
+function buildUntimedSession(
+  type: PlanSession['type'],
+  index: number,
+  durationMin = DEFAULT_DURATION_MIN,
+): PlanSession {
+  return buildPlanSession(`${type}${index}`, { type, startTime: null, durationMin });
 }
 
 export function findCompetition({ competitions }: Schedule, date: DateKey): Competition | null {
@@ -47,8 +69,13 @@ export function findCompetition({ competitions }: Schedule, date: DateKey): Comp
 }
 
 /** Lists the adjustments of `date`, oldest first. */
-export function listDayAdjustments(records: readonly AdjustmentRecord[], date: DateKey): AdjustmentRecord[] {
-  return records.filter(record => record.date === date).sort((left, right) => left.updatedAt - right.updatedAt);
+export function listDayAdjustments(
+  records: readonly AdjustmentRecord[],
+  date: DateKey,
+): AdjustmentRecord[] {
+  return records
+    .filter(record => record.date === date)
+    .sort((left, right) => left.updatedAt - right.updatedAt);
 }
 
 /** A separately logged session without a time is taken to be a planned one of its type. */
@@ -56,25 +83,47 @@ function removeDuplicateLogs(sessions: Session[]): Session[] {
   const duplicates = new Set<Session | undefined>();
   for (const plan of sessions.filter(({ planned }) => planned)) {
     duplicates.add(
-      sessions.find(log => !log.planned && !log.sourceId && !log.startTime && log.type === plan.type && !duplicates.has(log)),
+      sessions.find(
+        log =>
+          !log.planned &&
+          !log.sourceId &&
+          !log.startTime &&
+          log.type === plan.type &&
+          !duplicates.has(log),
+      ),
     );
   }
   return sessions.filter(session => !duplicates.has(session));
 }
 
-function listScheduledSessions(schedule: Schedule, date: DateKey, matchCount?: number): PlanSession[] {
-  const activeSessions = listActiveSessions(schedule).filter(session => session.date === date);
-  const sessions = removeDuplicateLogs(activeSessions).map(session =>
-    buildPlanSession(session.sourceId ?? session.id, session, session.planned ? 'planned' : 'logged'),
+function listDaySessions(schedule: Schedule, date: DateKey): Session[] {
+  return removeDuplicateLogs(listActiveSessions(schedule).filter(session => session.date === date));
+}
+
+export function countScheduledMatches(schedule: Schedule, date: DateKey): number {
+  return listDaySessions(schedule, date).filter(({ type }) => type === 'match').length;
+}
+
+function listScheduledSessions(
+  schedule: Schedule,
+  date: DateKey,
+  answer?: MatchesAnswer,
+): PlanSession[] {
+  const sessions = listDaySessions(schedule, date).map(session =>
+    buildPlanSession(
+      session.sourceId ?? session.id,
+      session,
+      session.planned ? 'planned' : 'logged',
+    ),
   );
   if (!findCompetition(schedule, date)) {
     return sessions;
   }
   const matches = sessions.filter(({ type }) => type === 'match');
   return [
-    ...Array.from({ length: matchCount ?? Math.max(1, matches.length) }, (_, index) => {
+    ...Array.from({ length: answer?.matchCount ?? Math.max(1, matches.length) }, (_, index) => {
       const match = matches.at(index);
-      const untimedMatch = buildUntimedSession('match', index);
+      const untimedMatch = buildUntimedSession('match', index, answer?.durationMin);
       // An untimed match is identified by its index, so it keeps its timing changes once it is logged.
       return match?.scheduledTime ? match : { ...untimedMatch, ...match, id: untimedMatch.id };
     }),
@@ -82,22 +131,28 @@ function listScheduledSessions(schedule: Schedule, date: DateKey, matchCount?: n
   ];
 }
 
-export function findMatchCount(records: readonly AdjustmentRecord[], date: DateKey): number | undefined {
+export function findMatchesAnswer(
+  records: readonly AdjustmentRecord[],
+  date: DateKey,
+): MatchesAnswer | undefined {
   return listDayAdjustments(records, date)
     .map(record => record.adjustment)
-    .find(adjustment => adjustment.kind === 'matchCount')?.matchCount;
+    .find(adjustment => adjustment.kind === 'matches');
 }
 
-function buildPlanDay({ schedule, adjustments: records, wellnessLog }: PlanSources, date: DateKey): PlanDay {
+function buildPlanDay(
+  { schedule, adjustments: records, wellnessLog }: PlanSources,
+  date: DateKey,
+): PlanDay {
   const adjustments = listDayAdjustments(records, date).map(record => record.adjustment);
-  const sessions = listScheduledSessions(schedule, date, findMatchCount(records, date));
+  const sessions = listScheduledSessions(schedule, date, findMatchesAnswer(records, date));
   return {
     date,
     sessions: adjustments.filter(isTimingChange).reduce(applyTimingChange, sessions),
     isHotDay: adjustments.some(adjustment => adjustment.kind === 'heat' && adjustment.isHotDay),
     isHydrationLow: wellnessLog?.date === date && wellnessLog.hydration <= LOW_HYDRATION_SCORE,
-    dishNamesByStepKey: Object.fromEntries(
-      adjustments.filter(adjustment => adjustment.kind === 'swap').map(({ stepKey, dishName }) => [stepKey, dishName]),
+    dishNamesByStepKey: indexDishNames(
+      adjustments.filter(adjustment => adjustment.kind === 'swap'),
     ),
   };
 }
@@ -112,7 +167,10 @@ export function buildPlanInput(sources: PlanSources, date: DateKey): PlanInput {
 }
 
 /** Builds the input of one day that has no scheduled days around it. */
-export function buildSingleDayInput(profile: NutritionProfile, day: Pick<PlanDay, 'date'> & Partial<PlanDay>): PlanInput {
+export function buildSingleDayInput(
+  profile: NutritionProfile,
+  day: Pick<PlanDay, 'date'> & Partial<PlanDay>,
+): PlanInput {
   return {
     profile,
     day: { ...buildEmptyDay(day.date), ...day },
@@ -121,6 +179,17 @@ export function buildSingleDayInput(profile: NutritionProfile, day: Pick<PlanDay
   };
 }
 
-export function listExampleSessions(dayType: DayType): PlanSession[] {
-  return dayType === 'rest' ? [] : [buildUntimedSession(dayType === 'matchday' ? 'match' : 'court', 0)];
+/** Builds an example of `dayType` for the player, date and weather of `plan`. */
+export function buildExampleInput(
+  { profile, day: { date, isHotDay } }: NutritionPlan,
+  dayType: DayType,
+  swaps: DishSwap[],
+): PlanInput {
+  const sessions =
+    dayType === 'rest' ? [] : [buildUntimedSession(dayType === 'matchday' ? 'match' : 'court', 0)];
+  const input = buildSingleDayInput(profile, { date, isHotDay, sessions });
+  for (const day of [input.day, input.previousDay]) {
+    day.dishNamesByStepKey = indexDishNames(swaps.filter(({ planDate }) => planDate === day.date));
+  }
+  return input;
 }

@@ -120,7 +120,10 @@ export interface NutritionPlan {
 }
 
 /** What the step builders share for one day. */
-export interface DayContext extends Pick<NutritionPlan, 'profile' | 'day' | 'fluidRate' | 'blocks'> {
+export interface DayContext extends Pick<
+  NutritionPlan,
+  'profile' | 'day' | 'fluidRate' | 'blocks'
+> {
   mealDrinkMl: number;
   isMatchTomorrow: boolean;
 }

@@ -32,37 +32,50 @@ function findNominalStart({ type, durationMin }: PlanSession, blocks: PlayBlock[
     Math.max(...earlierBlocks.map(({ endMinute }) => endMinute)) + NOMINAL_GAP_MIN;
   const matchBlocks = blocks.filter(({ session }) => session.type === 'match');
   const matchMinute = matchBlocks.length > 0 ? getMinuteAfter(matchBlocks) : NOMINAL_MATCH_MINUTE;
-  const preferredMinutes = type === 'match' ? [matchMinute] : [NOMINAL_TRAINING_MINUTE, NOMINAL_MATCH_MINUTE];
+  const preferredMinutes =
+    type === 'match' ? [matchMinute] : [NOMINAL_TRAINING_MINUTE, NOMINAL_MATCH_MINUTE];
   const freeMinute = preferredMinutes.find(minute =>
     blocks.every(
-      ({ startMinute, endMinute }) => minute >= endMinute + NOMINAL_GAP_MIN || minute + durationMin + NOMINAL_GAP_MIN <= startMinute,
+      ({ startMinute, endMinute }) =>
+        minute >= endMinute + NOMINAL_GAP_MIN ||
+        minute + durationMin + NOMINAL_GAP_MIN <= startMinute,
     ),
   );
   return freeMinute ?? getMinuteAfter(blocks);
 }
 
-function mergeOverlaps(blocks: PlayBlock[]): PlayBlock[] {
-  const mergedBlocks: PlayBlock[] = [];
+/** Overlapping sessions become one block, except that a match ends where the next one starts. */
+function resolveOverlaps(blocks: PlayBlock[]): PlayBlock[] {
+  const disjointBlocks: PlayBlock[] = [];
   for (const block of [...blocks].sort((left, right) => left.startMinute - right.startMinute)) {
-    const previous = mergedBlocks.at(-1);
-    if (previous && block.startMinute < previous.endMinute) {
-      const isHarder = previous.session.type !== 'match' && block.session.type !== 'recovery';
-      mergedBlocks[mergedBlocks.length - 1] = {
-        ...(isHarder ? block : previous),
-        startMinute: previous.startMinute,
-        endMinute: Math.max(previous.endMinute, block.endMinute),
-      };
+    const previous = disjointBlocks.at(-1);
+    if (!previous || block.startMinute >= previous.endMinute) {
+      disjointBlocks.push(block);
+      continue;
+    }
+    const endMinute = Math.max(previous.endMinute, block.endMinute);
+    const isPreviousMatch = previous.session.type === 'match';
+    disjointBlocks.pop();
+    if (
+      isPreviousMatch &&
+      block.session.type === 'match' &&
+      block.startMinute > previous.startMinute
+    ) {
+      disjointBlocks.push({ ...previous, endMinute: block.startMinute }, { ...block, endMinute });
     } else {
-      mergedBlocks.push(block);
+      const hardest = isPreviousMatch || block.session.type === 'recovery' ? previous : block;
+      disjointBlocks.push({ ...hardest, startMinute: previous.startMinute, endMinute });
     }
   }
-  return mergedBlocks;
+  return disjointBlocks;
 }
 
 function numberLabels(blocks: PlayBlock[]): PlayBlock[] {
   return blocks.map(block => {
     const peers = blocks.filter(({ label }) => label === block.label);
-    return peers.length > 1 ? { ...block, label: `${block.label} ${peers.indexOf(block) + 1}` } : block;
+    return peers.length > 1
+      ? { ...block, label: `${block.label} ${peers.indexOf(block) + 1}` }
+      : block;
   });
 }
 
@@ -70,19 +83,26 @@ function numberLabels(blocks: PlayBlock[]): PlayBlock[] {
  * Arranges `sessions` as disjoint blocks in time order. Recovery sessions need no fuel and are
  * returned as `easyBlocks`, unless one lies where the food for harder play would go.
  */
-export function buildPlayBlocks(sessions: PlanSession[]): { blocks: PlayBlock[]; easyBlocks: PlayBlock[] } {
-  const placedBlocks = sessions.flatMap(session => (session.startMinute === null ? [] : buildBlock(session, session.startMinute)));
+export function buildPlayBlocks(sessions: PlanSession[]): {
+  blocks: PlayBlock[];
+  easyBlocks: PlayBlock[];
+} {
+  const placedBlocks = sessions.flatMap(session =>
+    session.startMinute === null ? [] : buildBlock(session, session.startMinute),
+  );
   for (const session of sessions) {
     if (session.startMinute === null && session.type !== 'recovery') {
       placedBlocks.push(buildBlock(session, findNominalStart(session, placedBlocks)));
     }
   }
-  const allBlocks = numberLabels(mergeOverlaps(placedBlocks));
+  const allBlocks = numberLabels(resolveOverlaps(placedBlocks));
   const blocks = allBlocks.filter(({ session }) => session.type !== 'recovery');
   const easyBlocks = allBlocks.filter(({ session }) => session.type === 'recovery');
   const hasConflict = easyBlocks.some(easyBlock =>
     blocks.some(
-      ({ startMinute, endMinute }) => easyBlock.endMinute >= startMinute - MAX_MEAL_LEAD_MIN && easyBlock.startMinute <= endMinute + RECOVERY_WINDOW_MIN,
+      ({ startMinute, endMinute }) =>
+        easyBlock.endMinute >= startMinute - MAX_MEAL_LEAD_MIN &&
+        easyBlock.startMinute <= endMinute + RECOVERY_WINDOW_MIN,
     ),
   );
   return hasConflict ? { blocks: allBlocks, easyBlocks: [] } : { blocks, easyBlocks };

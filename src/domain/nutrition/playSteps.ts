@@ -1,7 +1,13 @@
 import { formatDuration } from '../common/format';
 import { clampValue, computeSum, roundToMultiple } from '../common/statistics';
 import type { MenuName } from './foods';
-import { type CarbohydrateRuleName, computeCarbohydrate, computePlayCarbohydrate, LONG_PLAY_MIN, RECOVERY_PROTEIN_G } from './fuel';
+import {
+  type CarbohydrateRuleName,
+  computeCarbohydrate,
+  computePlayCarbohydrate,
+  LONG_PLAY_MIN,
+  RECOVERY_PROTEIN_G,
+} from './fuel';
 import { findMealSlot, getLightMenus, MEAL_WINDOWS, MIN_MEAL_LEAD_MIN } from './mealSteps';
 import { toMinute } from './minutes';
 import type { DayContext, FuelTarget, PlayBlock, StepDraft } from './planTypes';
@@ -30,13 +36,49 @@ interface BreakTier {
 }
 
 const BREAK_TIERS: BreakTier[] = [
-  { minGapMin: 180, offsetMin: 20, kind: 'meal', title: 'Meal in the break', advice: 'one meal to recover and to fuel up again', ruleName: 'preMatch', menuNames: ['packedMeal', 'plainMeal'] },
-  { minGapMin: 120, offsetMin: 15, kind: 'meal', title: 'Light meal in the break', advice: 'time for a light meal, so eat it early', ruleName: 'lightMeal', menuNames: ['packedMeal', 'break', 'plainMeal'] },
-  { minGapMin: 60, offsetMin: 10, kind: 'snack', title: 'Snack in the break', advice: 'enough for a snack, too short for a meal', ruleName: 'breakSnack', menuNames: ['break'] },
-  { minGapMin: MIN_BREAK_MIN, offsetMin: 5, kind: 'snack', title: 'Quick refuel', advice: 'just sips and a few bites', ruleName: 'quickBreak', menuNames: ['changeover', 'topUp'] },
+  {
+    minGapMin: 180,
+    offsetMin: 20,
+    kind: 'meal',
+    title: 'Meal in the break',
+    advice: 'one meal to recover and to fuel up again',
+    ruleName: 'preMatch',
+    menuNames: ['packedMeal', 'plainMeal'],
+  },
+  {
+    minGapMin: 120,
+    offsetMin: 15,
+    kind: 'meal',
+    title: 'Light meal in the break',
+    advice: 'time for a light meal, so eat it early',
+    ruleName: 'lightMeal',
+    menuNames: ['packedMeal', 'break', 'plainMeal'],
+  },
+  {
+    minGapMin: 60,
+    offsetMin: 10,
+    kind: 'snack',
+    title: 'Snack in the break',
+    advice: 'enough for a snack, too short for a meal',
+    ruleName: 'breakSnack',
+    menuNames: ['break'],
+  },
+  {
+    minGapMin: MIN_BREAK_MIN,
+    offsetMin: 5,
+    kind: 'snack',
+    title: 'Quick refuel',
+    advice: 'just sips and a few bites',
+    ruleName: 'quickBreak',
+    menuNames: ['changeover', 'topUp'],
+  },
 ];
 
-function buildLightFuel({ profile }: DayContext, ruleName: CarbohydrateRuleName, menuNames: MenuName[]): FuelTarget {
+function buildLightFuel(
+  { profile }: DayContext,
+  ruleName: CarbohydrateRuleName,
+  menuNames: MenuName[],
+): FuelTarget {
   const carbohydrateG = computeCarbohydrate(ruleName, profile.weightKg);
   return { carbohydrateG, proteinG: 0, menuNames, isBeforePlay: true };
 }
@@ -72,9 +114,15 @@ function findFirstMealMinute(startMinute: number): number {
   const usualMinute = Object.values(MEAL_WINDOWS)
     .map(window => ({
       window,
-      minute: clampValue(window.usualMinute, startMinute - MAX_MEAL_LEAD_MIN, startMinute - MIN_MEAL_LEAD_MIN),
+      minute: clampValue(
+        window.usualMinute,
+        startMinute - MAX_MEAL_LEAD_MIN,
+        startMinute - MIN_MEAL_LEAD_MIN,
+      ),
     }))
-    .filter(({ window, minute }) => minute >= window.earliestMinute && minute < window.usualMinute + 90)
+    .filter(
+      ({ window, minute }) => minute >= window.earliestMinute && minute < window.usualMinute + 90,
+    )
     .at(-1)?.minute;
   return usualMinute ?? startMinute - DEFAULT_MEAL_LEAD_MIN;
 }
@@ -96,7 +144,16 @@ function buildStepsBefore(context: DayContext, index: number, minute: number): S
   if (leadMin < FULL_MEAL_LEAD_MIN) {
     const note = 'Smaller than usual, because play starts early and sleep matters more.';
     return leadMin < 60
-      ? [{ ...meal, note, kind: 'snack', title: 'Early snack', mealSlot: undefined, fuel: buildLightFuel(context, 'snack', ['topUp']) }]
+      ? [
+          {
+            ...meal,
+            note,
+            kind: 'snack',
+            title: 'Early snack',
+            mealSlot: undefined,
+            fuel: buildLightFuel(context, 'snack', ['topUp']),
+          },
+        ]
       : [{ ...meal, note, fuel: buildLightFuel(context, 'lightMeal', getLightMenus(mealSlot)) }];
   }
   if (!mealSlot && !isMatchAhead) {
@@ -113,7 +170,11 @@ function buildPlay({ profile, day, blocks, fluidRate }: DayContext, index: numbe
   const durationMin = block.endMinute - block.startMinute;
   const continuousMin = computeSum(
     blocks
-      .filter(other => other.startMinute - block.endMinute < MIN_BREAK_MIN && block.startMinute - other.endMinute < MIN_BREAK_MIN)
+      .filter(
+        other =>
+          other.startMinute - block.endMinute < MIN_BREAK_MIN &&
+          block.startMinute - other.endMinute < MIN_BREAK_MIN,
+      )
       .map(({ startMinute, endMinute }) => endMinute - startMinute),
   );
   const carbohydrateG = computePlayCarbohydrate(durationMin, profile.weightKg);
@@ -128,7 +189,13 @@ function buildPlay({ profile, day, blocks, fluidRate }: DayContext, index: numbe
     fluidMl: Math.floor((fluidRate.mlPerHour * durationMin) / 60),
     ...(needsFuel && {
       note: 'Play lasts over an hour, so add a little fuel at each break.',
-      fuel: { carbohydrateG, proteinG: 0, menuNames: ['changeover'], isBeforePlay: true, prefersSalt: day.isHotDay },
+      fuel: {
+        carbohydrateG,
+        proteinG: 0,
+        menuNames: ['changeover'],
+        isBeforePlay: true,
+        prefersSalt: day.isHotDay,
+      },
     }),
   };
 }
@@ -176,9 +243,14 @@ function buildBreakSteps(context: DayContext, index: number): StepDraft[] {
       block.isTimed && nextBlock.isTimed
         ? `The break is ${formatDuration(gapMin)}: ${tier.advice}.`
         : 'Sized for a break of 1 to 2 hours. With start times, it fits the real break.',
-    fuel: { ...buildLightFuel(context, tier.ruleName, tier.menuNames), prefersSalt: context.day.isHotDay },
+    fuel: {
+      ...buildLightFuel(context, tier.ruleName, tier.menuNames),
+      prefersSalt: context.day.isHotDay,
+    },
   };
-  return tier.kind === 'meal' ? [{ ...step, mealSlot: findMealSlot(minute) }, buildTopUp(context, index + 1, minute)] : [step];
+  return tier.kind === 'meal'
+    ? [{ ...step, mealSlot: findMealSlot(minute) }, buildTopUp(context, index + 1, minute)]
+    : [step];
 }
 
 /** Builds the food and drink before, during, between and after the day's blocks. */

@@ -18,7 +18,7 @@ interface PortionLimits {
 }
 
 /** Keeps a total inside its tolerance after each food's figure is rounded for display. */
-const ROUNDING_MARGIN_G = 0.3;
+const ROUNDING_MARGIN_G = 0.05;
 const CARBOHYDRATE_ERROR_COST = 0.06;
 const FRACTION_COST = 0.02;
 const SERVING_COST = 0.02;
@@ -42,7 +42,11 @@ function getPortionLimits(target: FuelTarget, maxFluidMl: number): PortionLimits
  * Returns Infinity outside `limits`. Otherwise the main term is the variance of the ingredients'
  * positions in their ranges, which keeps a dish in proportion: more bread takes more jam.
  */
-function computeCost(ingredients: Ingredient[], unitCounts: number[], limits: PortionLimits): number {
+function computeCost(
+  ingredients: Ingredient[],
+  unitCounts: number[],
+  limits: PortionLimits,
+): number {
   let proteinG = 0;
   let fatG = 0;
   let fibreG = 0;
@@ -71,13 +75,20 @@ function computeCost(ingredients: Ingredient[], unitCounts: number[], limits: Po
     }
   }
   const isWithinLimits =
-    proteinG >= limits.minProteinG && fatG <= limits.maxFatG && fibreG <= limits.maxFibreG && fluidMl <= limits.maxFluidMl;
+    proteinG >= limits.minProteinG &&
+    fatG <= limits.maxFatG &&
+    fibreG <= limits.maxFibreG &&
+    fluidMl <= limits.maxFluidMl;
   const variance = rangeCount && positionSquareSum / rangeCount - (positionSum / rangeCount) ** 2;
   return isWithinLimits ? cost + variance : Infinity;
 }
 
 /** Finds the household amounts of `ingredients` that best meet `target`, or null if none does. */
-export function solvePortions(ingredients: Ingredient[], target: FuelTarget, maxFluidMl: number): Serving[] | null {
+export function solvePortions(
+  ingredients: Ingredient[],
+  target: FuelTarget,
+  maxFluidMl: number,
+): Serving[] | null {
   const limits = getPortionLimits(target, maxFluidMl);
   // maxRemainingG[index] is the most carbohydrate that the ingredients from index on can add.
   const maxRemainingG = ingredients.reduceRight(
@@ -90,7 +101,9 @@ export function solvePortions(ingredients: Ingredient[], target: FuelTarget, max
 
   function searchAmounts(index: number, deficitG: number): void {
     if (index === ingredients.length) {
-      const cost = computeCost(ingredients, unitCounts, limits) + CARBOHYDRATE_ERROR_COST * (deficitG / limits.toleranceG) ** 2;
+      const cost =
+        computeCost(ingredients, unitCounts, limits) +
+        CARBOHYDRATE_ERROR_COST * (deficitG / limits.toleranceG) ** 2;
       if (cost < bestCost) {
         bestCost = cost;
         bestUnitCounts = [...unitCounts];

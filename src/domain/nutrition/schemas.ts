@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { dateKeySchema, MINUTES_PER_DAY, timeOfDaySchema } from '../common/dates';
 import { defineCollection, idSchema, instantSchema, type RecordOf } from '../common/records';
+import { sessionSchema } from '../training/schemas';
 
 export const dietSchema = z.enum(['any', 'noPork', 'vegetarian', 'vegan']);
 export type Diet = z.infer<typeof dietSchema>;
@@ -40,7 +41,7 @@ export const MAX_MATCH_COUNT = 5;
 /** A delayed session can pass midnight. */
 export const MAX_PLAN_MINUTE = 2 * MINUTES_PER_DAY;
 
-const sweatTestSchema = z.object({
+export const sweatTestSchema = z.object({
   date: dateKeySchema,
   isHotDay: z.boolean(),
   rateMlPerHour: z.int().min(SWEAT_RATE_RANGE.min).max(SWEAT_RATE_RANGE.max),
@@ -80,10 +81,18 @@ const timingChangeSchema = z.object({
 });
 export type TimingChange = z.infer<typeof timingChangeSchema>;
 
+const matchesSchema = z.object({
+  kind: z.literal('matches'),
+  matchCount: z.int().min(0).max(MAX_MATCH_COUNT),
+  /** The length of each match that the training schedule does not list. */
+  durationMin: sessionSchema.shape.durationMin,
+});
+export type MatchesAnswer = z.infer<typeof matchesSchema>;
+
 const adjustmentSchema = z.discriminatedUnion('kind', [
   timingChangeSchema,
   z.object({ kind: z.literal('heat'), isHotDay: z.boolean() }),
-  z.object({ kind: z.literal('matchCount'), matchCount: z.int().min(0).max(MAX_MATCH_COUNT) }),
+  matchesSchema,
   z.object({ kind: z.literal('swap'), stepKey: idSchema, dishName: z.string().min(1).max(80) }),
 ]);
 export type DayAdjustment = z.infer<typeof adjustmentSchema>;
@@ -106,6 +115,12 @@ const drinkLogSchema = z.object({
 });
 export type DrinkLog = RecordOf<typeof drinkLogSchema>;
 
-export const nutritionSettingsCollection = defineCollection('nutritionSettings', settingRecordSchema);
-export const nutritionAdjustmentsCollection = defineCollection('nutritionAdjustments', adjustmentRecordSchema);
+export const nutritionSettingsCollection = defineCollection(
+  'nutritionSettings',
+  settingRecordSchema,
+);
+export const nutritionAdjustmentsCollection = defineCollection(
+  'nutritionAdjustments',
+  adjustmentRecordSchema,
+);
 export const drinkLogsCollection = defineCollection('drinkLogs', drinkLogSchema);

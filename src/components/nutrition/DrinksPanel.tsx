@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { formatNumber } from '../../domain/common/format';
+import { getHydrationStatus } from '../../domain/nutrition/hydration';
+import { formatDrinkTargetReason, formatVolume } from '../../domain/nutrition/labels';
+import type { NutritionPlan } from '../../domain/nutrition/planTypes';
+import { useNow } from '../../hooks/common/useClock';
+import { useTodayDrinks } from '../../hooks/nutrition/useDrinkLogs';
+import type { PlanOwner } from '../../hooks/nutrition/usePlanSources';
+import { AppText, Banner, Card, Column, QueryState, Row } from '../ui';
+import { DrinkControls } from './DrinkControls';
+import { DrinkWeekChart } from './DrinkWeekChart';
+import { HydrationSettings } from './HydrationSettings';
+import { WaterBottle } from './WaterBottle';
+
+interface Props {
+  owner: PlanOwner;
+  /** The plan of the player's today. */
+  plan: NutritionPlan;
+}
+
+function TodayDrinks({ owner, plan }: Props): ReactNode {
+  const { records, status } = useTodayDrinks(owner);
+  const { limitMlPerHour } = plan.fluidRate;
+  const hydration = getHydrationStatus(records, plan.drinkTargetMl, limitMlPerHour, useNow());
+  return (
+    <>
+      {/* Without a connection, the drinks that this phone holds are the best known total. */}
+      <QueryState status={status === 'unreachable' ? 'ready' : status} shimmerHeights={[222]}>
+        <Card tint="water">
+          <Row gap="lg">
+            <WaterBottle fillFraction={hydration.fillFraction} />
+            <Column isFlexible gap="sm">
+              <Column gap="none" testID="drink-total" aria-live="polite">
+                <AppText variant="display" maxFontSizeMultiplier={1.3}>
+                  {formatNumber(hydration.totalMl)}
+                  <AppText variant="subheading" color="textSecondary">
+                    {' ml'}
+                  </AppText>
+                </AppText>
+                <AppText
+                  variant="bodyStrong"
+                  color="water"
+                >{`of ${formatVolume(plan.drinkTargetMl)} today`}</AppText>
+              </Column>
+              <AppText color="textSecondary">{hydration.message}</AppText>
+              <AppText variant="caption" color="textMuted">
+                {formatDrinkTargetReason(plan)}
+              </AppText>
+            </Column>
+          </Row>
+        </Card>
+      </QueryState>
+      {owner.isEditable && (
+        <DrinkControls bottleMl={plan.profile.bottleMl} lastDrink={records.at(0)} />
+      )}
+      {hydration.isOverHourlyLimit && (
+        <Banner
+          tone="amber"
+          title={`Over ${formatVolume(limitMlPerHour)} logged in one hour`}
+          message="If it was all drunk just now, stop drinking for a while. A headache, feeling sick or confusion needs an adult and a doctor straight away."
+        />
+      )}
+    </>
+  );
+}
+
+export function DrinksPanel({ owner, plan }: Props): ReactNode {
+  return (
+    <>
+      <TodayDrinks owner={owner} plan={plan} />
+      <DrinkWeekChart owner={owner} />
+      <HydrationSettings owner={owner} profile={plan.profile} />
+    </>
+  );
+}
