@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '../../../src/domain/common/dates';
 import { consumeRateLimit, type RateLimit, refundRateLimit } from '../core/rateLimit';
 
-export const GUESS_LIMIT: RateLimit = {
+const GUESS_LIMIT: RateLimit = {
   name: 'codeGuess',
   maxCount: 5,
   windowMs: 15 * MS_PER_MINUTE,

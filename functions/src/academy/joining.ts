@@ -22,7 +22,11 @@ import { countAcademyRecords } from './records';
 const MAX_COACH_REQUEST_COUNT = 200;
 
 /** Writes only the user's own documents, so a whole academy can join at once. */
-export function writeMembership(user: User, academyId: string, transaction: Transaction): void {
+export function writeMembership(
+  user: Pick<User, 'id' | 'role' | 'displayName'>,
+  academyId: string,
+  transaction: Transaction,
+): void {
   transaction.set(getDocumentRef(membersCollection, user.id), {
     academyId,
     displayName: user.displayName,

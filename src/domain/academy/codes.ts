@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { normalizeCode } from '../common/input';
 
 /** Omits both sides of each look-alike set: 0 O Q, 1 I L, 2 Z, 5 S, 6 G, 8 B and U V. */
-export const CODE_ALPHABET = 'ACDEFHJKMNPRTWXY3479';
+const CODE_ALPHABET = 'ACDEFHJKMNPRTWXY3479';
 export const INVITE_CODE_LENGTH = 6;
 /** Differs from `INVITE_CODE_LENGTH`, so that a code entered in the wrong field is recognized. */
 export const LINK_CODE_LENGTH = 8;
@@ -54,9 +54,9 @@ export function formatLinkCode(code: string): string {
 }
 
 export function buildInviteMessage(academyName: string, code: string): string {
-  return `Rallyform invite code: ${code}\nEnter it in the app to join ${academyName}.`;
+  return `Rallyform invite code: ${code}. Enter it in the app to join ${academyName}.`;
 }
 
 export function buildLinkMessage(code: string): string {
-  return `My Rallyform family code: ${formatLinkCode(code)}\nSign up as a parent and choose "Link a child".`;
+  return `My Rallyform family code: ${formatLinkCode(code)}. Sign up as a parent and choose "Link a child".`;
 }
