@@ -1,5 +1,8 @@
 import { type DateKey, toZonedDateKey } from '../common/dates';
-import type { DayStatus } from './schemas';
+import type { PlayerSummary } from '../players/summary';
+import { computeDayReadiness, type DayReadiness } from './dayReadiness';
+import { buildHistory } from './history';
+import { type DayStatus, dayStatusSchema } from './schemas';
 
 export function buildEmptyDayStatus(date: DateKey): DayStatus {
   return {
@@ -7,6 +10,7 @@ export function buildEmptyDayStatus(date: DateKey): DayStatus {
     score: null,
     band: null,
     recommendation: null,
+    reasons: [],
     loadRatio: null,
     hasInjuryRisk: false,
     isRiskProvisional: false,
@@ -15,11 +19,29 @@ export function buildEmptyDayStatus(date: DateKey): DayStatus {
   };
 }
 
+export function toDayStatus(day: DayReadiness): DayStatus {
+  return dayStatusSchema.parse({
+    ...day,
+    evidence: day.signals.map(signal => signal.formatEvidence('their')),
+  });
+}
+
 /** Returns the status of the date that `nowMs` has in the player's time zone. */
 export function getDayStatus(
-  summary: { timeZone: string; days: readonly DayStatus[] },
+  {
+    timeZone,
+    days,
+    unresolvedInjuries,
+  }: Pick<PlayerSummary, 'timeZone' | 'days' | 'unresolvedInjuries'>,
   nowMs: number,
 ): DayStatus {
-  const today = toZonedDateKey(nowMs, summary.timeZone);
-  return summary.days.find(({ date }) => date === today) ?? buildEmptyDayStatus(today);
+  const today = toZonedDateKey(nowMs, timeZone);
+  const storedStatus = days.find(({ date }) => date === today);
+  if (storedStatus) {
+    return storedStatus;
+  }
+  // An injury is the only input that outlasts the stored days.
+  return unresolvedInjuries.length > 0
+    ? toDayStatus(computeDayReadiness(buildHistory({ unresolvedInjuries }), today))
+    : buildEmptyDayStatus(today);
 }
