@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../core/handlers';
+import { readinessTriggers } from './triggers';
 
-export const readinessFeature: ServerFeature = { handlers: [] };
+export const readinessFeature: ServerFeature = { handlers: [], triggers: readinessTriggers };
