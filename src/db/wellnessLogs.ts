@@ -8,10 +8,9 @@ import { type WellnessLog, wellnessLogsCollection } from '../domain/readiness/sc
 export function buildWellnessLogsQuery(
   playerId: string,
   startDate: DateKey,
-  cacheName: string,
 ): QuerySpec<FieldsOf<WellnessLog>> {
   return buildPlayerQuery(wellnessLogsCollection, playerId, {
-    cacheName,
+    cacheName: 'recent',
     filters: [['date', '>=', startDate]],
   });
 }

@@ -1,1 +1,7 @@
-export type ReadinessRoutes = {};
+import type { TrendName } from '../domain/readiness/trends';
+
+export type ReadinessRoutes = {
+  WellnessLog: undefined;
+  ScoreBreakdown: undefined;
+  Trends: { playerId: string; trendName?: TrendName };
+};
