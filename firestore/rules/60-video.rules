@@ -3,7 +3,8 @@
     match /videos/{id} {
       function canUpload(data) {
         return isActiveUser(data.ownerId)
-          && (isActivePlayer(data.playerId) || isStaff(data.playerId));
+          && (isActivePlayer(data.playerId) || isStaff(data.playerId))
+          && !get(/databases/$(database)/documents/users/$(data.playerId)).data.isDeleting;
       }
 
       function hasValidLabels(data) {

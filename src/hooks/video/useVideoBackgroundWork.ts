@@ -1,13 +1,12 @@
 import { useEffect, useMemo } from 'react';
 import {
-  closeClipLibrary,
   removeDeletedCopies,
   removeExpiredFiles,
   retainPlayerClips,
 } from '../../sync/video/cleanup';
 import { logBackgroundFailure } from '../../sync/video/clipLibrary';
 import { startUploadEngine } from '../../sync/video/uploadEngine';
-import { useAccountSelector, useSessionEndListener } from '../common/useAccount';
+import { useAccountSelector } from '../common/useAccount';
 import { useIsOnline } from '../common/useIsOnline';
 import { useViewablePlayers } from '../common/usePlayers';
 import { useClipLibrary } from './useClipLibrary';
@@ -21,7 +20,6 @@ export function useVideoBackgroundWork(): void {
   // A string, so that only a change of membership reruns the effect.
   const playerIdList = useMemo(() => summaries.map(({ id }) => id).join(), [summaries]);
 
-  useSessionEndListener(reason => closeClipLibrary(library, reason));
   useEffect(() => {
     removeExpiredFiles(library).catch(logBackgroundFailure);
     return startUploadEngine(library);
