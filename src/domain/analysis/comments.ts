@@ -1,9 +1,8 @@
-import { findFrameIndex } from '../clip/frames';
 import { createTextSchema } from '../common/input';
 import { groupByKey } from '../common/records';
 import type { PlayerSummary } from '../players/summary';
 import { isDrawingComplete } from './drawingEditor';
-import { MAX_COMMENT_LENGTH, type VideoComment } from './schemas';
+import { type Drawing, MAX_COMMENT_LENGTH, type VideoComment } from './schemas';
 
 export type CommentContent = Pick<VideoComment, 'text' | 'drawings'>;
 
@@ -33,11 +32,15 @@ export function buildThreads(comments: readonly VideoComment[]): CommentThread[]
   );
 }
 
-export function groupThreadsByFrame(
+/** Lists the saved drawings of `threads`, except those that the composer is editing. */
+export function listFixedDrawings(
   threads: readonly CommentThread[],
-  frameTimesMs: readonly number[],
-): Map<number, CommentThread[]> {
-  return groupByKey(threads, thread => findFrameIndex(frameTimesMs, thread.atMs));
+  target?: CommentTarget,
+): Drawing[] {
+  return threads
+    .flatMap(thread => thread.comments)
+    .filter(comment => target?.kind !== 'edit' || comment.id !== target.comment.id)
+    .flatMap(comment => comment.drawings);
 }
 
 /** Groups ascending times so that the first times of two groups are at least `minGapMs` apart. */

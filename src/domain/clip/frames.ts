@@ -1,3 +1,4 @@
+import { groupByKey } from '../common/records';
 import type { ClipInfo } from './schemas';
 
 /** A lower tag is an ordinary recording, whose actual rate can fall below the tag in low light. */
@@ -32,6 +33,13 @@ export function findNearestFrameIndex(frameTimesMs: readonly number[], timeMs: n
 /** Returns the stored `atMs` of a frame. `findFrameIndex` is its inverse. */
 export function getFrameAtMs(frameTimesMs: readonly number[], frameIndex: number): number {
   return Math.floor(frameTimesMs[frameIndex]);
+}
+
+export function groupByFrame<Item extends { atMs: number }>(
+  items: readonly Item[],
+  frameTimesMs: readonly number[],
+): Map<number, Item[]> {
+  return groupByKey(items, item => findFrameIndex(frameTimesMs, item.atMs));
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { VideoRef } from 'react-native-video';
-import { getSeekTimeSec } from '../../domain/clip/frames';
+import { findFrameIndex, getSeekTimeSec } from '../../domain/clip/frames';
 import type { ClipInfo } from '../../domain/clip/schemas';
 
 /** iOS sends no `onSeek` for a seek to the current position, and Android can merge two. */
@@ -73,11 +73,14 @@ export function createClipPlayer(clip: ClipInfo, platform: string): ClipPlayer {
       if (!handle || !isLoaded || seekTimer !== undefined) {
         return null;
       }
+      const previousTargetIndex = targetIndex;
       // The native call rejects once its player is released.
-      return handle.getCurrentPosition().then(
-        positionSec => positionSec * 1000,
-        () => null,
-      );
+      const positionSec = await handle.getCurrentPosition().catch(() => null);
+      if (positionSec === null || seekTimer !== undefined || targetIndex !== previousTargetIndex) {
+        return null;
+      }
+      targetIndex = findFrameIndex(clip.frameTimesMs, positionSec * 1000);
+      return positionSec * 1000;
     },
   };
 }

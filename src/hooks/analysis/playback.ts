@@ -3,7 +3,7 @@ import {
   findTrackFrameIndex,
   toTimelineMs,
 } from '../../domain/analysis/timeline';
-import { findFrameIndex } from '../../domain/clip/frames';
+import { findFrameIndex, getFrameAtMs } from '../../domain/clip/frames';
 import { clampValue } from '../../domain/common/statistics';
 import type { ClipPlayer } from './clipPlayer';
 
@@ -16,8 +16,6 @@ export interface PlaybackState {
   frameIndex: number;
   isPlaying: boolean;
   speed: number;
-  /** `speed` as of the last time it played. On iOS, a rate change moves a paused player. */
-  appliedSpeed: number;
   /** `endIndex` is null until the user has chosen it. */
   loop: { startIndex: number; endIndex: number | null } | null;
 }
@@ -25,7 +23,10 @@ export interface PlaybackState {
 /** The transport of a timeline. It lives outside React, so that a step seeks before anything renders. */
 export interface Playback {
   timeline: ClipTimeline;
+  players: readonly ClipPlayer[];
   getState(): PlaybackState;
+  /** Returns the `atMs` of the displayed frame. */
+  getAtMs(): number;
   subscribe(listener: () => void): () => void;
   showFrame(frameIndex: number): void;
   showTime(timeMs: number): void;
@@ -53,7 +54,6 @@ export function createPlayback(
     frameIndex: findFrameIndex(frameTimesMs, initialTimeMs),
     isPlaying: false,
     speed: 1,
-    appliedSpeed: 1,
     loop: null,
   };
   /** Counts commands, so that a position read before the latest one is discarded. */
@@ -62,9 +62,6 @@ export function createPlayback(
 
   function setState(changes: Partial<PlaybackState>): void {
     state = { ...state, ...changes };
-    if (state.isPlaying) {
-      state.appliedSpeed = state.speed;
-    }
     listeners.forEach(listener => listener());
   }
 
@@ -165,9 +162,11 @@ export function createPlayback(
 
   return {
     timeline,
+    players,
     showFrame,
     handleEnd,
     getState: () => state,
+    getAtMs: () => getFrameAtMs(frameTimesMs, state.frameIndex),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,17 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
-import { Platform } from 'react-native';
 import type { ClipTimeline } from '../../domain/analysis/timeline';
-import type { ClipInfo } from '../../domain/clip/schemas';
 import { useAppNavigation } from '../common/useAppNavigation';
-import { type ClipPlayer, createClipPlayer } from './clipPlayer';
+import type { ClipPlayer } from './clipPlayer';
 import { createPlayback, type Playback, type PlaybackState } from './playback';
 
-export function useClipPlayer(clip: ClipInfo): ClipPlayer {
-  return useMemo(() => createClipPlayer(clip, Platform.OS), [clip]);
-}
-
-export interface PlaybackOptions {
+interface PlaybackOptions {
   timeline: ClipTimeline;
   players: ClipPlayer[];
   initialTimeMs: number;

@@ -1,0 +1,116 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { CommentTarget, CommentThread } from '../../domain/analysis/comments';
+import type { VideoComment } from '../../domain/analysis/schemas';
+import type { Video } from '../../domain/video/schemas';
+import { useAnnotationWrites } from '../../hooks/analysis/useAnnotations';
+import { usePlayerSummary } from '../../hooks/common/usePlayers';
+import type { PagedRecordsResult } from '../../hooks/common/useRecords';
+import { spacing } from '../../theme';
+import { Button, ConfirmationPrompt, EmptyState, QueryState, Sheet } from '../ui';
+import { type ThreadActions, ThreadCard } from './ThreadCard';
+
+interface Props {
+  video: Video;
+  threads: PagedRecordsResult<CommentThread>;
+  /** The threads of the displayed frame. The list scrolls to them. */
+  activeThreads?: readonly CommentThread[];
+  onShowTime?(atMs: number): void;
+  /** Omitted for a viewer who only reads. */
+  onOpenDraft?(target: CommentTarget): void;
+}
+
+export function CommentList({
+  video,
+  threads,
+  activeThreads,
+  onShowTime,
+  onOpenDraft,
+}: Props): ReactNode {
+  const listRef = useRef<FlashListRef<CommentThread>>(null);
+  const { record: summary } = usePlayerSummary(video.playerId);
+  const { deleteComment } = useAnnotationWrites(video);
+  const [isListLoaded, setIsListLoaded] = useState(false);
+  const [selection, setSelection] = useState<{ comment: VideoComment; isDeleting: boolean } | null>(
+    null,
+  );
+  const activeIndex = activeThreads ? threads.records.indexOf(activeThreads[0]) : -1;
+  useEffect(() => {
+    if (isListLoaded && activeIndex >= 0) {
+      void listRef.current?.scrollToIndex({ index: activeIndex, animated: true });
+    }
+  }, [isListLoaded, activeIndex]);
+  const actions: ThreadActions | undefined = onOpenDraft && {
+    onReply: thread => onOpenDraft({ kind: 'reply', thread }),
+    onOpenOptions: comment => setSelection({ comment, isDeleting: false }),
+  };
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        tabIndex={0}
+        data={threads.records}
+        keyExtractor={thread => thread.id}
+        contentContainerStyle={styles.content}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onLoad={() => setIsListLoaded(true)}
+        renderItem={({ item }) => (
+          <ThreadCard
+            thread={item}
+            summary={summary}
+            isActive={activeThreads?.includes(item) ?? false}
+            onPress={() => onShowTime?.(item.atMs)}
+            actions={actions}
+          />
+        )}
+        ListHeaderComponent={
+          threads.hasMore ? (
+            <Button variant="text" label="Show older comments" onPress={threads.loadMore} />
+          ) : null
+        }
+        ListEmptyComponent={
+          <QueryState status={threads.status} shimmerHeights={[96]}>
+            <EmptyState
+              icon="chat"
+              title="No feedback yet"
+              message={
+                onOpenDraft
+                  ? 'Stop on a frame, then comment or draw on it.'
+                  : 'Comments from the coach will show here.'
+              }
+            />
+          </QueryState>
+        }
+      />
+      {selection && !selection.isDeleting && (
+        <Sheet title="Your comment" onClose={() => setSelection(null)}>
+          <Button
+            variant="secondary"
+            icon="edit"
+            label="Edit comment"
+            onPress={() => onOpenDraft?.({ kind: 'edit', comment: selection.comment })}
+          />
+          <Button
+            variant="destructive"
+            icon="trash"
+            label="Delete comment"
+            onPress={() => setSelection({ ...selection, isDeleting: true })}
+          />
+        </Sheet>
+      )}
+      {selection?.isDeleting && (
+        <ConfirmationPrompt
+          title="Delete your comment?"
+          message="Its text and drawings are removed for everyone. Replies to it stay."
+          confirmLabel="Delete"
+          onConfirm={() => deleteComment(selection.comment)}
+          onClose={() => setSelection(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.md } });
