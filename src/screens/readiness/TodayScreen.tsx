@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ParentRequestList } from '../../components/academy/ParentRequestList';
 import { HealthBanner } from '../../components/health/HealthBanner';
 import { OwnInjurySection } from '../../components/injuries/OwnInjurySection';
+import { NutritionTodayCard } from '../../components/nutrition/NutritionTodayCard';
 import { OvertrainingCard } from '../../components/readiness/OvertrainingCard';
 import { TodayHero } from '../../components/readiness/TodayHero';
 import { WatchMetricsSection } from '../../components/readiness/WatchMetricsSection';
@@ -60,6 +61,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactNode {
       <UnansweredPlayCard today={today} />
       <HealthBanner />
       <UpcomingSection today={today} />
+      <NutritionTodayCard playerId={playerId} />
       <OwnInjurySection />
       <WatchMetricsSection playerId={playerId} today={today} />
     </Screen>
