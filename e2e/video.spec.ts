@@ -44,7 +44,11 @@ test('acceptance check 5: a 75-second clip is refused with the 60-second limit b
   await checkScreen(page, 'video-capture');
 
   const clipBytes = readFileSync(getTestClipPath('30fps.mp4'));
-  await chooseClip(page, { name: 'cut.mp4', mimeType: 'video/mp4', buffer: clipBytes.subarray(0, 3000) });
+  await chooseClip(page, {
+    name: 'cut.mp4',
+    mimeType: 'video/mp4',
+    buffer: clipBytes.subarray(0, 3000),
+  });
   await expect(findText(page, 'incomplete or damaged')).toBeVisible();
   expect(await listDeviceFileTypes(page)).toEqual([]);
   expect(await listVideos(player)).toEqual([]);
@@ -72,7 +76,10 @@ test('a clip filmed offline opens at once, and its upload survives a cancel, a r
   await tapButton(page, 'Back');
 
   await setDevSetting(page, 'network', 'online');
-  await expect(page.getByRole('progressbar', { name: 'Upload' })).toHaveAttribute('aria-valuenow', '40');
+  await expect(page.getByRole('progressbar', { name: 'Upload' })).toHaveAttribute(
+    'aria-valuenow',
+    '40',
+  );
   await tapButton(page, 'Cancel upload');
   await tapButton(page, 'Retry');
   await expect(findText(page, 'Uploading 40%')).toBeVisible();
@@ -88,9 +95,14 @@ test('a clip filmed offline opens at once, and its upload survives a cancel, a r
 
   await setDevSetting(page, 'uploads', 'none');
   await tapButton(page, 'Retry');
-  await expect.poll(() => listVideos(player)).toMatchObject([{ status: 'ready', strokeType: 'backhand' }]);
+  await expect
+    .poll(() => listVideos(player))
+    .toMatchObject([{ status: 'ready', strokeType: 'backhand' }]);
   const [video] = await listVideos(player);
-  const [originalBytes, storedBytes] = [readFileSync(clipPath), await readStoredObject(video.objectKey)];
+  const [originalBytes, storedBytes] = [
+    readFileSync(clipPath),
+    await readStoredObject(video.objectKey),
+  ];
   expect(originalBytes.includes('+51.4340')).toBe(true);
   expect(storedBytes.includes('+51.4340')).toBe(false);
   expect(storedBytes.length).toBe(originalBytes.length);

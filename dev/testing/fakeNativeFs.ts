@@ -89,7 +89,11 @@ export function uploadFiles(options: {
   const jobId = (lastJobId += 1);
   const [{ filepath, filetype }] = options.files;
   const transfer = streamFile(options.toUrl, filepath, filetype, (sentBytes, totalBytes) =>
-    uploadEvents.emit('progress', { jobId, totalBytesSent: sentBytes, totalBytesExpectedToSend: totalBytes }),
+    uploadEvents.emit('progress', {
+      jobId,
+      totalBytesSent: sentBytes,
+      totalBytesExpectedToSend: totalBytes,
+    }),
   );
   uploadEvents.on('progress', options.progress).once(`stop:${jobId}`, transfer.cancelTransfer);
   const promise = transfer.statusCode.then(statusCode => {

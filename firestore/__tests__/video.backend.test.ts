@@ -72,8 +72,12 @@ describeRules('videos', { [path]: { ...buildFields('coach'), staffIds: STAFF } }
   ]),
   ['update the status and the stroke', markReady, ['coach']],
   ['update after losing access', markReady, [], { [path]: buildFields('removedCoach') }],
-  ...[{ ownerId: 'player' }, { feedbackCount: 3 }, { byteCount: 1 }, { status: 'done' }, { updatedAt: 4 }].map(
-    changes => [`update ${JSON.stringify(changes)}`, buildUpdate(path, changes), []],
-  ),
+  ...[
+    { ownerId: 'player' },
+    { feedbackCount: 3 },
+    { byteCount: 1 },
+    { status: 'done' },
+    { updatedAt: 4 },
+  ].map(changes => [`update ${JSON.stringify(changes)}`, buildUpdate(path, changes), []]),
   ['delete', buildDelete(path), []],
 ]);

@@ -15,7 +15,7 @@ const PREVIOUS_STAGES: Record<ClipStage, ClipStage[]> = {
   uploading: ['queued'],
   failed: ['uploading'],
   cancelled: ['queued', 'uploading'],
-  stored: ['queued', 'uploading', 'cancelled'],
+  stored: ['uploading'],
 };
 
 const initialState: UploadsState = { clips: [] };

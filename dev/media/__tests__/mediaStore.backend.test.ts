@@ -52,7 +52,10 @@ afterAll(removeContainer);
 
 describe.each([
   ['the fake', createFakeMediaStore()],
-  ...UPLOADERS.map(([name, uploader]) => [`HTTP on ${name}`, createHttpMediaStore(signer, uploader)]),
+  ...UPLOADERS.map(([name, uploader]) => [
+    `HTTP on ${name}`,
+    createHttpMediaStore(signer, uploader),
+  ]),
 ])('MediaStore contract: %s', (_, store) => {
   test('stores the bytes, reports rising progress up to 1 and keeps the source file', async () => {
     const [key, file, fractions] = [generateKey(), createClipFile(), []];
@@ -67,9 +70,19 @@ describe.each([
     const [key, file] = [generateKey(), createClipFile(1000)];
     await store.put(key, createClipFile(), jest.fn());
     await store.put(key, file, jest.fn());
-    const source = createByteSource({ files: fileStore }, { ...file, uri: await store.getUrl(key) });
-    for (const [offset, length] of [[10, 20], [990, 50], [1000, 8], [5, 0]]) {
-      expect([...(await source.readRange(offset, length))]).toEqual([...file.bytes.subarray(offset, offset + length)]);
+    const source = createByteSource(
+      { files: fileStore },
+      { ...file, uri: await store.getUrl(key) },
+    );
+    for (const [offset, length] of [
+      [10, 20],
+      [990, 50],
+      [1000, 8],
+      [5, 0],
+    ]) {
+      expect([...(await source.readRange(offset, length))]).toEqual([
+        ...file.bytes.subarray(offset, offset + length),
+      ]);
     }
   });
 
@@ -104,7 +117,14 @@ describe.each(UPLOADERS)('a signed upload from %s', (_, uploader) => {
   test.each([
     ['size', upload => signer.signUpload({ ...upload, byteCount: upload.byteCount - 1 })],
     ['type', upload => signer.signUpload({ ...upload, contentType: 'image/jpeg' })],
-    ['key', async upload => (await signer.signUpload({ ...upload, key: 'clips/other' })).replace('clips/other', upload.key)],
+    [
+      'key',
+      async upload =>
+        (await signer.signUpload({ ...upload, key: 'clips/other' })).replace(
+          'clips/other',
+          upload.key,
+        ),
+    ],
     ['method', upload => signer.signDownload(upload.key)],
   ])('is refused with another %s', async (_field, signUpload) => {
     const [store, key] = [createHttpMediaStore({ ...signer, signUpload }, uploader), generateKey()];

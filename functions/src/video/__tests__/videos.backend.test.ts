@@ -1,7 +1,11 @@
 import { getDevBucket } from '../../../../dev/media/devBucket';
 import { writeDocuments } from '../../../../dev/seed/documents';
 import { getStackPorts } from '../../../../dev/stack/environment';
-import { createTestAccount, generateTestId, grantPlayerAccess } from '../../../../dev/testing/accounts';
+import {
+  createTestAccount,
+  generateTestId,
+  grantPlayerAccess,
+} from '../../../../dev/testing/accounts';
 import { closeTestClients, createTestClient } from '../../../../dev/testing/clients';
 import { readStoredObject, storeReadyVideo } from '../../../../dev/testing/videos';
 import { waitUntil } from '../../../../dev/testing/waitUntil';
@@ -92,7 +96,12 @@ test("the feedback count excludes the player's replies and is the same after a r
     waitUntil(async () => expect(await readVideo(video)).toMatchObject(fields));
   const commentPath = await storeAnnotation('videoComments', video, coach);
   await storeAnnotation('videoComments', video, player);
-  await expectFeedback({ feedbackCount: 1, needsFeedback: false, lastReplyAt: expect.any(Number), staffIds: [coach.id] });
+  await expectFeedback({
+    feedbackCount: 1,
+    needsFeedback: false,
+    lastReplyAt: expect.any(Number),
+    staffIds: [coach.id],
+  });
   const expectedVideo = await readVideo(video);
   await recountFeedback(video.id);
   expect(await readVideo(video)).toEqual(expectedVideo);
@@ -115,19 +124,25 @@ test('the player and the uploader can delete a video at once, with its files and
     await storeAnnotation('phaseMarkers', video, coach),
     `videos/${video.id}`,
   ];
-  const deleteAs = ({ client }) => invokeCallable(client, deleteVideoCallable, { videoId: video.id });
+  const deleteAs = ({ client }) =>
+    invokeCallable(client, deleteVideoCallable, { videoId: video.id });
   await expectRefusal(deleteAs(director), 'notVideoOwner');
   await expectRefusal(director.signer.signDeletion(video.objectKey), 'notVideoOwner');
   expect(String(await readStoredObject(video.thumbKey))).toBe('jpg');
 
   await Promise.all([deleteAs(player), deleteAs(coach)]);
   expect((await Promise.all(paths.map(readFields))).filter(Boolean)).toEqual([]);
-  expect(await Promise.all([video.objectKey, video.thumbKey].map(readStoredObject))).toEqual([null, null]);
+  expect(await Promise.all([video.objectKey, video.thumbKey].map(readStoredObject))).toEqual([
+    null,
+    null,
+  ]);
 });
 
 test("a deleted coach's clips pass to the player, and a deleted player's are removed", async () => {
   setBucketEnvironment();
-  const [player, coach] = await Promise.all(['player', 'coach'].map(role => createTestAccount(role)));
+  const [player, coach] = await Promise.all(
+    ['player', 'coach'].map(role => createTestAccount(role)),
+  );
   const labels = { playerId: player.id, ownerId: coach.id };
   const video = await storeReadyVideo(labels);
   const unfinishedVideo = await storeReadyVideo({ ...labels, status: 'failed' });
@@ -148,7 +163,10 @@ test('an unconfigured bucket gives an error that names the cause', () => {
   setBucketEnvironment('');
   expect(requireBucketConfig).toThrow(
     expect.objectContaining({
-      details: { reason: 'mediaNotConfigured', userMessage: expect.stringContaining("isn't set up") },
+      details: {
+        reason: 'mediaNotConfigured',
+        userMessage: expect.stringContaining("isn't set up"),
+      },
     }),
   );
 });
