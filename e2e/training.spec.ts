@@ -1,3 +1,4 @@
+import { createTestAcademy } from '../dev/testing/academy';
 import { createTestAccount } from '../dev/testing/accounts';
 import { shiftDate, toDateKey } from '../src/domain/common/dates';
 import {
@@ -11,7 +12,7 @@ import {
 } from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/fixtures';
-import { addSession } from './support/training';
+import { addSession, planGroupSession } from './support/training';
 
 test('acceptance check 4: a court session of 90 min at RPE 6 gives 1.5 court hours and load 540', async ({
   openApp,
@@ -89,4 +90,24 @@ test('peaking for a key event sets a weekly target, and a planned spike gets a w
   await addSession(page, { durationMin: 180, rpe: 8, isPlanned: true });
   await expect(findText(page, '1.68 times a usual week')).toBeVisible();
   await checkScreen(page, 'training-week');
+});
+
+test('a coach plans and repeats a week for a group, and a player marks a session done', async ({
+  openApp,
+}) => {
+  const { coach, players } = await createTestAcademy({ playerCount: 2 });
+  const [coachPage, page] = await Promise.all([openApp(coach), openApp(players[0])]);
+  await planGroupSession(coachPage, { type: 'Gym', durationMin: 45, rpe: 5 });
+  await tapButton(coachPage, 'Repeat this week');
+  await checkScreen(coachPage, 'training-repeat');
+  await tapButton(coachPage, 'Repeat');
+  await expect(coachPage.getByRole('dialog')).toBeHidden();
+  await checkScreen(coachPage, 'training-plan');
+
+  await openTab(page, 'Training');
+  await tapButton(page, 'Done');
+  await tapButton(page, 'Log session');
+  await expect(page.getByTestId('week-gymMinutes')).toHaveText('Gym45 min45 min planned');
+  await tapButton(page, 'Next week');
+  await expect(findText(page, 'Gym, from your coach')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { fillField, pickDateTime, selectOption, tapButton } from './actions';
+import { fillField, openTab, pickDateTime, selectOption, tapButton } from './actions';
 
 interface SessionInput {
   type?: string;
@@ -33,5 +33,13 @@ export async function submitSessionForm(
 /** Adds a session from the Training tab. */
 export async function addSession(page: Page, session: SessionInput): Promise<void> {
   await tapButton(page, 'Add session');
+  await submitSessionForm(page, session);
+}
+
+/** Plans a session for the coach's only group, and stays on its plan. */
+export async function planGroupSession(page: Page, session: SessionInput): Promise<void> {
+  await openTab(page, 'Roster');
+  await tapButton(page, /^Plan for /);
+  await tapButton(page, 'Plan a session');
   await submitSessionForm(page, session);
 }

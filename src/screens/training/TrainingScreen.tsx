@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { TrainingPatternNotes } from '../../components/readiness/TrainingPatternNotes';
 import { CompetitionRow } from '../../components/training/CompetitionRow';
 import { OwnSessionList } from '../../components/training/OwnSessionList';
 import { WeekOutlook } from '../../components/training/WeekOutlook';
@@ -70,6 +71,7 @@ export function TrainingScreen({ navigation }: ScreenProps<'Training'>): ReactNo
             />
           </ListGroup>
         </Section>
+        <TrainingPatternNotes playerId={userId} />
       </QueryState>
     </Screen>
   );

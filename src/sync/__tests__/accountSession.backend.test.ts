@@ -1,16 +1,23 @@
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { DEMO_PASSWORD } from '../../../dev/config';
+import { writeDocuments } from '../../../dev/seed/documents';
 import { getStackPorts } from '../../../dev/stack/environment';
 import { createTestAccount } from '../../../dev/testing/accounts';
 import { closeTestClients, createTestClient } from '../../../dev/testing/clients';
 import { startFaultProxy } from '../../../dev/testing/faultProxy';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { readRecords } from '../../../functions/src/core/firebase';
-import { buildSessionCreation, buildSessionDeletion, buildSessionUpdate } from '../../db/sessions';
+import {
+  buildSessionCreation,
+  buildSessionDeletion,
+  buildSessionsQuery,
+  buildSessionUpdate,
+} from '../../db/sessions';
 import { buildUserQuery } from '../../db/users';
 import { sessionsCollection } from '../../domain/training/schemas';
 import { createFakeStorage } from '../../test-utils/fakeStorage';
 import { openAccountSession } from '../accountSession';
+import { getRecordsKey } from '../recordCache';
 
 const details = { date: '2027-01-07', type: 'court', startTime: null, durationMin: 90, rpe: 6 };
 let player, proxy, backend, storage, session, record;
@@ -133,3 +140,24 @@ test.each([
     expect(getQueueState().refusals).toEqual([]);
   },
 );
+
+test('one malformed document does not blank its list', async () => {
+  const consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
+  await writeDocuments([
+    {
+      path: `sessions/${player.id}_bad`,
+      fields: { playerId: player.id, date: details.date, rpe: 'hard' },
+    },
+  ]);
+  await enqueueCreation();
+  await drainQueue();
+  const spec = buildSessionsQuery(player.id, { cacheName: 'recent', startDate: details.date });
+  session.liveQueries.subscribeToQuery(spec);
+  await waitUntil(() =>
+    expect(session.queryClient.getQueryData(getRecordsKey(spec)).records).toMatchObject([
+      { id: record.id },
+    ]),
+  );
+  expect(consoleWarn).toHaveBeenCalledWith(expect.stringContaining(`${player.id}_bad`));
+  consoleWarn.mockRestore();
+});
