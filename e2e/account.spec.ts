@@ -16,7 +16,7 @@ async function requestApproval(page) {
   const guardianEmail = generateTestEmail();
   await fillField(page, "Parent or guardian's email", guardianEmail);
   await tapButton(page, 'Send the email');
-  await expect(findText(page, `We emailed ${guardianEmail}`)).toBeVisible();
+  await expect(findText(page, 'We sent them a code')).toBeVisible();
   return guardianEmail;
 }
 
@@ -94,7 +94,7 @@ test('a mailed link gives an address back to its owner and signs out whoever reg
   await checkScreen(page, 'account-sign-in');
   await setDevSetting(page, 'network', 'online');
   await tapButton(page, 'Email me a code instead');
-  await expect(findText(page, `We emailed ${email}`)).toBeVisible();
+  await expect(findText(page, 'Check your email')).toBeVisible();
 
   await page.goto(extractPageUrl(await readLatestMessage(email)));
   const link = await page.getByRole('link', { name: 'Open the app' }).getAttribute('href');
@@ -126,12 +126,12 @@ test('a player resets the password, edits details and signs out with an unsent e
   await tapButton(page, 'I have an account');
   await fillField(page, 'Email', email);
   await tapButton(page, 'Forgot your password?');
-  await expect(findText(page, `We emailed ${email}`)).toBeVisible();
+  await expect(findText(page, 'Check your email')).toBeVisible();
   await checkScreen(page, 'account-reset');
   const link = toAppUrl(extractPageUrl(await readLatestMessage(email)));
   const openLink = () => page.evaluate(message => window.postMessage(message), { link });
   await openLink();
-  await expect(findText(page, `This link is for ${email}`)).toBeVisible();
+  await expect(findText(page, 'Is this your email?')).toBeVisible();
   await fillField(page, 'New password', 'second password');
   await tapButton(page, 'Save and sign in');
 

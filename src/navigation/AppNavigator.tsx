@@ -11,6 +11,8 @@ import { useRevocationSignOut } from '../hooks/account/useEmailVerification';
 import { useCodeRequestCleanup } from '../hooks/account/useSignIn';
 import { useAccount } from '../hooks/common/useAccount';
 import { CurrentUserProvider, useUser } from '../hooks/common/useUser';
+import { useHealthCleanup } from '../hooks/health/useHealthCleanup';
+import { useClipCleanup } from '../hooks/video/useClipCleanup';
 import { AccountUnavailableScreen } from '../screens/account/AccountUnavailableScreen';
 import { DeletionProgressScreen } from '../screens/account/DeletionProgressScreen';
 import { SplashScreen } from '../screens/account/SplashScreen';
@@ -31,8 +33,11 @@ const NAVIGATION_THEME: Theme = {
 
 const CONTAINER_PROPS = { theme: NAVIGATION_THEME, documentTitle: { enabled: false } };
 
+/** Stays mounted through onboarding and deletion, when no background task is. */
 function SessionMonitor(): null {
   const showToast = useToast();
+  useClipCleanup();
+  useHealthCleanup();
   useCodeRequestCleanup();
   useRemoteDeletionCleanup();
   useRevocationSignOut(() => showToast('Signed out: an email code was used on another phone'));

@@ -2,7 +2,12 @@ import type { User } from '../../../src/domain/account/user';
 import { chatMessagesCollection } from '../../../src/domain/assistant/chat';
 import { parentAssessmentsCollection } from '../../../src/domain/assistant/parentAssessment';
 import { biometricDaysCollection, healthSyncsCollection } from '../../../src/domain/health/schemas';
-import { wellnessLogsCollection } from '../../../src/domain/readiness/schemas';
+import {
+  drinkLogsCollection,
+  nutritionAdjustmentsCollection,
+  nutritionSettingsCollection,
+} from '../../../src/domain/nutrition/schemas';
+import { readinessCollection, wellnessLogsCollection } from '../../../src/domain/readiness/schemas';
 import {
   competitionsCollection,
   sessionsCollection,
@@ -17,8 +22,12 @@ const COLLECTIONS_BY_OWNER_FIELD: Record<string, { name: string }[]> = {
     skippedSessionsCollection,
     competitionsCollection,
     wellnessLogsCollection,
+    readinessCollection,
     biometricDaysCollection,
     healthSyncsCollection,
+    nutritionSettingsCollection,
+    nutritionAdjustmentsCollection,
+    drinkLogsCollection,
   ],
   parentId: [parentAssessmentsCollection],
   userId: [chatMessagesCollection],

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { formatCount } from '../../domain/common/format';
+import { formatCount, formatList } from '../../domain/common/format';
+import { isUnsent } from '../../domain/video/localClips';
 import { useAccount, useAccountSelector } from '../../hooks/common/useAccount';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { ConfirmationPrompt, ListGroup, ListRow, Sheet } from '../ui';
@@ -12,17 +13,22 @@ interface SheetProps {
 
 function SignOutPrompt({ onClose }: SheetProps): ReactNode {
   const { endSession } = useAccount();
-  const unsentCount = useAccountSelector(state => state.writeQueue.items.length);
+  const entryCount = useAccountSelector(state => state.writeQueue.items.length);
+  const clipCount = useAccountSelector(state => state.uploads.clips.filter(isUnsent).length);
+  const unsentLabels = [
+    entryCount > 0 && formatCount(entryCount, 'entry', 'entries'),
+    clipCount > 0 && formatCount(clipCount, 'video'),
+  ].filter(label => label !== false);
   return (
     <ConfirmationPrompt
       title="Sign out?"
       message={
-        unsentCount > 0
-          ? `You have ${formatCount(unsentCount, 'entry', 'entries')} not sent yet. Anything unsent stays on this phone until you sign in here again.`
+        unsentLabels.length > 0
+          ? `You have ${formatList(unsentLabels)} not sent yet. Anything unsent stays on this phone until you sign in here again.`
           : 'Everything you entered has been sent. It will be here when you sign in again.'
       }
       confirmLabel="Sign out"
-      isDestructive={unsentCount > 0}
+      isDestructive={unsentLabels.length > 0}
       onConfirm={() => endSession('signedOut')}
       onClose={onClose}
     />

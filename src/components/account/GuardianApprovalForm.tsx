@@ -55,7 +55,8 @@ function GuardianCodeForm({
     <>
       <IntroCard
         icon="mail"
-        title={`We emailed ${guardianEmail}`}
+        title="We sent them a code"
+        email={guardianEmail}
         message={`If they agree, they type the code here. It works for ${GUARDIAN_CODE_LIFETIME_HOURS} hours, so you can come back later.`}
       />
       <FormField control={form.control} name="code">

@@ -8,7 +8,14 @@ export function Logo({ size }: { size: number }): ReactNode {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100" fill="none">
-        <Circle cx={50} cy={50} r={45} stroke={colors.accentFill} strokeWidth={9} />
+        <Circle
+          cx={50}
+          cy={50}
+          r={45}
+          fill={colors.background}
+          stroke={colors.accentFill}
+          strokeWidth={9}
+        />
         <Path
           d="M50 5a45 45 0 1 1-42.3 29.6"
           stroke={colors.accent}

@@ -6,7 +6,7 @@ import { formatNumber } from '../../domain/common/format';
 import { useAccountEmail } from '../../hooks/account/useAccountEmail';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { colors, spacing } from '../../theme';
-import { AppText, Avatar, Button, Card, Column, Row } from '../ui';
+import { AppText, Avatar, Badge, Button, Card, Column, Row } from '../ui';
 
 interface Props {
   user: User;
@@ -43,9 +43,12 @@ export function ProfileCard({ user }: Props): ReactNode {
       <Row gap="md">
         <Avatar displayName={user.displayName} tone="green" />
         <Column isFlexible gap="none">
-          <AppText variant="heading">{user.displayName}</AppText>
+          <Row isWrapping>
+            <AppText variant="heading">{user.displayName}</AppText>
+            <Badge tone="green" label={ROLE_LABELS[user.role]} />
+          </Row>
           <AppText variant="caption" color="textSecondary">
-            {[ROLE_LABELS[user.role], email].filter(Boolean).join(' · ')}
+            {email}
           </AppText>
         </Column>
       </Row>

@@ -1,17 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { deleteAccountCallable, getAccountStatusCallable } from '../../domain/account/deletion';
-import type { Preference } from '../../store/preferencesSlice';
+import { DELETION_STARTED_PREFERENCE } from '../../sync/account/deletionState';
 import { useAccount } from '../common/useAccount';
 import { useCallable } from '../common/useCallable';
 import { usePreference } from '../common/usePreference';
 import { useUser } from '../common/useUser';
-
-/** Covers a restart between the removal of the user document and that of the sign-in. */
-const DELETION_STARTED_PREFERENCE: Preference<boolean> = {
-  name: 'isDeletionStarted',
-  defaultValue: false,
-};
 
 /** Deletes the account on the server and then on the device. Overlapping calls share one request. */
 export function useDeleteAccount(): () => Promise<void> {

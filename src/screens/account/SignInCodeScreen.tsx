@@ -33,10 +33,11 @@ function SignInCodeForm({ email, purpose, code }: AppRoutes['SignInCode']): Reac
     >
       <IntroCard
         icon="mail"
-        title={code ? `This link is for ${email}` : `We emailed ${email}`}
+        title={code ? 'Is this your email?' : 'Check your email'}
+        email={email}
         message={
           code
-            ? "We've filled in the code. Go on only if that is your own email."
+            ? "Go on only if it is. We've filled in the code from the link."
             : `Type the code, or tap the link in the email. It works for ${SIGN_IN_CODE_LIFETIME_MIN} minutes. Not there? Look in spam.`
         }
       />
