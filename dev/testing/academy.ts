@@ -9,7 +9,7 @@ import {
   buildActiveLinkDocument,
   writeAccessLists,
 } from '../seed/academyDocuments';
-import { buildAccountDocuments, buildDocument, writeDocuments } from '../seed/documents';
+import { buildAccountDocuments, writeDocuments } from '../seed/documents';
 import { getDemoEmail } from '../seed/people';
 import { createTestAccount, generateTestId, grantPlayerAccess, type TestAccount } from './accounts';
 

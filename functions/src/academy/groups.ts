@@ -15,7 +15,9 @@ import {
   subtractIds,
 } from '../../../src/domain/academy/groups';
 import { type Academy, membersCollection } from '../../../src/domain/academy/membership';
+import { groupAssessmentsCollection } from '../../../src/domain/groupAssessments/schemas';
 import { groupPlansCollection } from '../../../src/domain/training/schemas';
+import { drainQuery } from '../core/drainQuery';
 import { createRefusal } from '../core/errors';
 import {
   getCollectionRef,
@@ -32,7 +34,7 @@ import { syncGroupPlans } from './groupPlans';
 import { countAcademyRecords, readRecordsById } from './records';
 
 /** Only a group's staff can read these, so they are unreachable once the group is deleted. */
-const GROUP_SCOPED_COLLECTIONS = [groupPlansCollection];
+const GROUP_SCOPED_COLLECTIONS = [groupPlansCollection, groupAssessmentsCollection];
 
 async function buildNewGroup(academy: Academy, userId: string): Promise<Group> {
   if ((await countAcademyRecords(groupsCollection, academy.id)) >= MAX_ACADEMY_GROUP_COUNT) {
@@ -158,14 +160,11 @@ export const saveGroupHandler = createUserHandler(
 
 export async function deleteGroupRecords(groupId: string): Promise<void> {
   await Promise.all(
-    GROUP_SCOPED_COLLECTIONS.map(async collection => {
-      const { docs } = await getCollectionRef(collection)
-        .where('groupId', '==', groupId)
-        .select()
-        .get();
-      const writer = getDatabase().bulkWriter();
-      await Promise.all([...docs.map(({ ref }) => writer.delete(ref)), writer.close()]);
-    }),
+    GROUP_SCOPED_COLLECTIONS.map(collection =>
+      drainQuery(getCollectionRef(collection).where('groupId', '==', groupId), (batch, reference) =>
+        batch.delete(reference),
+      ),
+    ),
   );
 }
 

@@ -5,11 +5,23 @@ export function sortByName<Item>(items: readonly Item[], getName: (item: Item) =
   return [...items].sort((left, right) => nameCollator.compare(getName(left), getName(right)));
 }
 
+/** Letters that Unicode does not decompose. */
+const LETTER_SPELLINGS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+};
+
 function normalizeName(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f'\u2019]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[æđıłøœß]/g, letter => LETTER_SPELLINGS[letter]);
 }
 
 /** Keeps the people whose name contains each word of `searchText`, ignoring case and accents. */

@@ -6,6 +6,7 @@ import {
   MEMBERSHIP_EXPLANATIONS,
 } from '../../components/academy/JoinAcademySheet';
 import { LinkChildSheet } from '../../components/academy/LinkChildSheet';
+import { AccountMenuButton } from '../../components/account/AccountMenuButton';
 import {
   AppText,
   Button,
@@ -39,6 +40,7 @@ function StepLayout({ title, submitButton, onDone, children }: LayoutProps): Rea
     <Screen
       title={title}
       subtitle="You can also do this later, from Profile."
+      headerAction={<AccountMenuButton />}
       footer={
         <>
           <ErrorBanner message={skip.errorMessage} />
