@@ -93,9 +93,11 @@ export async function prepareEmulatorProject(
   );
 
   writeRules(projectDirectory);
-  const rulesWatcher = watch(path.join(ROOT_DIRECTORY, 'firestore/rules'), () =>
-    writeRules(projectDirectory),
-  );
+  let rulesTimer: NodeJS.Timeout | undefined;
+  const rulesWatcher = watch(path.join(ROOT_DIRECTORY, 'firestore/rules'), () => {
+    clearTimeout(rulesTimer);
+    rulesTimer = setTimeout(() => writeRules(projectDirectory), 1500);
+  });
   const build = await context({
     entryPoints: [path.join(ROOT_DIRECTORY, 'functions/src/index.ts')],
     outfile: path.join(projectDirectory, 'functions/lib/index.js'),

@@ -5,12 +5,12 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconSource } from '../components/ui';
+import { AppText, Icon, type IconSource } from '../components/ui';
 import type { Role } from '../domain/account/user';
 import { useCurrentUser } from '../hooks/common/useUser';
 import type { TabRootName } from '../routes';
-import { colors, spacing, textVariants } from '../theme';
-import { FEATURES } from './features';
+import { colors, type ColorToken, spacing } from '../theme';
+
 import { renderFeatureScreens, Stack, STACK_PROPS } from './stack';
 
 const TAB_BAR_HEIGHT = 60;
@@ -37,12 +37,20 @@ const TAB_ICONS: Record<TabRootName, IconSource> = {
 
 const Tabs = createBottomTabNavigator();
 
+function getTabColor(isFocused: boolean): ColorToken {
+  return isFocused ? 'accent' : 'textMuted';
+}
+
 function getTabOptions(name: TabRootName): BottomTabNavigationOptions {
   return {
-    title: name,
+    tabBarLabel: ({ focused }) => (
+      <AppText variant="micro" color={getTabColor(focused)} allowFontScaling={false}>
+        {name}
+      </AppText>
+    ),
     tabBarAccessibilityLabel: name,
     tabBarIcon: ({ focused }) => (
-      <Icon icon={TAB_ICONS[name]} size={24} color={focused ? 'accent' : 'textMuted'} />
+      <Icon icon={TAB_ICONS[name]} size={24} color={getTabColor(focused)} />
     ),
   };
 }
@@ -54,24 +62,19 @@ export function RoleTabs(): ReactNode {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.textMuted,
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: textVariants.micro,
+        tabBarLabelPosition: 'below-icon',
         tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
     >
-      {TABS_BY_ROLE[role]
-        .filter(name => FEATURES.some(feature => feature.screens?.[name]))
-        .map(name => (
-          <Tabs.Screen key={name} name={`${name}Tab`} options={getTabOptions(name)}>
-            {() => (
-              <Stack.Navigator {...STACK_PROPS} initialRouteName={name}>
-                {renderFeatureScreens('screens')}
-              </Stack.Navigator>
-            )}
-          </Tabs.Screen>
-        ))}
+      {TABS_BY_ROLE[role].map(name => (
+        <Tabs.Screen key={name} name={`${name}Tab`} options={getTabOptions(name)}>
+          {() => (
+            <Stack.Navigator {...STACK_PROPS} initialRouteName={name}>
+              {renderFeatureScreens('screens')}
+            </Stack.Navigator>
+          )}
+        </Tabs.Screen>
+      ))}
     </Tabs.Navigator>
   );
 }

@@ -9,6 +9,8 @@ import {
 } from '../domain/offline/storage';
 import { type AccountStore, openAccountStore } from '../store/accountStore';
 import { connectionSlice } from '../store/connectionSlice';
+import { selectPreference } from '../store/preferencesSlice';
+import { DELETION_STARTED_PREFERENCE } from './account/deletionState';
 import { createLiveQueries, type LiveQueries } from './liveQueries';
 import { openRecordCache } from './recordCache';
 import { createWriteQueue, type WriteQueue } from './writeQueue';
@@ -81,7 +83,10 @@ export async function openAccountSession(
     liveQueries,
     endListeners,
     retrySync,
-    async closeSession(reason) {
+    async closeSession(requestedReason) {
+      // After a lost reply to the deletion request, Auth reports the deleted account as a sign-out.
+      const isDeleted = selectPreference(store.getState(), DELETION_STARTED_PREFERENCE);
+      const reason = requestedReason && isDeleted ? 'deleted' : requestedReason;
       unsubscribers.forEach(unsubscribe => unsubscribe());
       writeQueue.stopReplay();
       liveQueries.stopQueries();
