@@ -12,14 +12,18 @@ import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/fixtures';
 import {
   chooseClip,
-  findVideoRows,
   listDeviceFileTypes,
+  listVideoRowTexts,
   openCapture,
   openVideo,
 } from './support/video';
 
 const listVideos = owner =>
   readRecords(videosCollection, videos => videos.where('ownerId', '==', owner.id));
+
+function expectRows(page, patterns) {
+  return expect.poll(() => listVideoRowTexts(page)).toEqual(patterns.map(pattern => expect.stringMatching(pattern)));
+}
 
 async function recordClip(page, buttonLabel) {
   await tapButton(page, buttonLabel);
@@ -143,7 +147,7 @@ test('a coach films a group across a restart, corrects a name, and loses a playe
   await checkScreen(page, 'video-review-group');
   expect(await listVideos(coach)).toEqual([]);
   await tapButton(page, 'Upload 2 clips');
-  await expect(findVideoRows(page, /Today/)).toHaveText([
+  await expectRows(page, [
     new RegExp(`${third.displayName}Serve.*No feedback yet`),
     new RegExp(`${first.displayName}Serve.*No feedback yet`),
     new RegExp(`${third.displayName}Footwork.*2 comments`),
@@ -152,15 +156,15 @@ test('a coach films a group across a restart, corrects a name, and loses a playe
   await selectOption(page, 'Serve');
   await tapButton(page, 'All players');
   await tapButton(page, third.displayName);
-  await expect(findVideoRows(page, /Today/)).toHaveCount(1);
+  await expectRows(page, [new RegExp(`${third.displayName}Serve`)]);
 
   await getDocumentRef(playerSummariesCollection, third.id).update(buildInitialAccess(third.id));
-  await expect(findVideoRows(page, /Today/)).toHaveText([new RegExp(first.displayName)]);
+  await expectRows(page, [new RegExp(first.displayName)]);
   await expect.poll(() => listDeviceFileTypes(page)).toEqual(['jpg', 'mp4']);
 
   const playerPage = await openApp(third);
   await openTab(playerPage, 'Video');
-  await expect(findVideoRows(playerPage, /Today/)).toHaveText([/New clip/, /New feedback/]);
+  await expectRows(playerPage, [/New clip/, /New feedback/]);
   await expect(playerPage.getByTestId('thumbnail')).toHaveCount(1);
   await openVideo(playerPage, 'New feedback');
   await tapButton(playerPage, 'Video options');

@@ -26,6 +26,15 @@ export function findVideoRows(page: Page, text: string | RegExp): Locator {
   return page.getByTestId('video-list').getByRole('button', { name: text });
 }
 
+/** Lists the rows from top to bottom. FlashList recycles them, so the DOM has another order. */
+export function listVideoRowTexts(page: Page): Promise<string[]> {
+  return findVideoRows(page, 'Today').evaluateAll(rows =>
+    rows
+      .sort((left, right) => left.getBoundingClientRect().y - right.getBoundingClientRect().y)
+      .map(row => row.textContent),
+  );
+}
+
 export function openVideo(page: Page, text: string | RegExp): Promise<void> {
   return findVideoRows(page, text).first().click();
 }
