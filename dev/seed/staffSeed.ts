@@ -27,7 +27,7 @@ const ASSESSMENTS: [template: TemplateId, ageInDays: number][] = [
   ['technique', 7],
   ['physical', 22],
   ['matchPlay', 34],
-  ['technique', 63],
+  ['technique', 43],
 ];
 
 const INJURIES: (Omit<InjuryAlert, 'id' | 'date' | 'createdAt' | 'updatedAt'> & {

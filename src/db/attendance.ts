@@ -23,6 +23,7 @@ export function buildGroupAttendanceQuery(groupId: string, date: DateKey): Query
   return {
     collection: attendanceCollection,
     cacheName: `${groupId}:${date}`,
+    isAcrossPlayers: true,
     filters: [
       ['groupId', '==', groupId],
       ['date', '==', date],

@@ -4,9 +4,12 @@ import { usePlayerToday } from '../../hooks/common/usePlayers';
 import { useSchedule } from '../../hooks/training/useSchedule';
 import { ViewerList } from '../academy/ViewerList';
 import { CurrentInjurySection } from '../injuries/CurrentInjurySection';
+import { NutritionTodayCard } from '../nutrition/NutritionTodayCard';
+import { ViewerReadinessCard } from '../readiness/ViewerReadinessCard';
 import { CompetitionRow } from '../training/CompetitionRow';
 import { WeekSessionList } from '../training/WeekSessionList';
 import { ListGroup, ListRow, QueryState, Section } from '../ui';
+import { PlayerVideosSection } from '../video/PlayerVideosSection';
 
 const MAX_COMPETITION_COUNT = 5;
 
@@ -16,7 +19,9 @@ export function ChildOverview({ playerId }: { playerId: string }): ReactNode {
   const competitions = listUpcomingCompetitions(schedule.competitions, today);
   return (
     <>
+      <ViewerReadinessCard playerId={playerId} />
       <CurrentInjurySection playerId={playerId} canReport={false} />
+      <NutritionTodayCard playerId={playerId} />
       <Section title="This week">
         <WeekSessionList playerId={playerId} today={today} />
       </Section>
@@ -30,6 +35,7 @@ export function ChildOverview({ playerId }: { playerId: string }): ReactNode {
           </ListGroup>
         </QueryState>
       </Section>
+      <PlayerVideosSection playerId={playerId} />
       <Section title="Who can see this">
         <ViewerList playerId={playerId} />
       </Section>

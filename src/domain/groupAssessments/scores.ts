@@ -30,12 +30,12 @@ export function formatMeanScore(mean: number | null): string {
   return mean === null ? 'Not scored' : mean.toFixed(1);
 }
 
-/** Example: "Forehand 7 · Serve 5". */
+/** Example: "Forehand 7, Serve 5". */
 export function formatItemScores(template: TemplateId, scores: ItemScores): string {
   return ASSESSMENT_TEMPLATES[template].items
     .filter(({ id }) => id in scores)
     .map(({ id, label }) => `${label}\u00A0${scores[id]}`)
-    .join(' · ');
+    .join(', ');
 }
 
 /** Returns the first unscored item of the first player of `playerIds` who has one. */

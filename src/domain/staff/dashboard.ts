@@ -1,10 +1,10 @@
 import { countDaysBetween } from '../common/dates';
-import { formatNumber } from '../common/format';
 import { groupByKey } from '../common/records';
 import { compareInjuries } from '../injuries/alerts';
 import type { PlayerSummary } from '../players/summary';
 import { getDayStatus } from '../readiness/dayStatus';
 import type { Band, DayStatus } from '../readiness/schemas';
+import { formatLoadRatio } from '../readiness/signals';
 import { listUpcomingCompetitions } from '../training/competitions';
 import type { GroupRoster } from './roster';
 
@@ -54,18 +54,14 @@ function getFlagUrgency(day: DayStatus): number {
   return OVERTRAINING_URGENCIES[day.overtrainingStatus] + (day.hasInjuryRisk ? riskUrgency : 0);
 }
 
-export function listFlagReasons(day: DayStatus): string[] {
-  const reasons = day.overtrainingStatus === 'none' ? [] : day.evidence;
-  if (!day.hasInjuryRisk || day.loadRatio === null) {
-    return reasons;
-  }
-  const ratio = formatNumber(day.loadRatio, 2);
-  return [
-    day.isRiskProvisional
-      ? `Load ratio ${ratio}, but with under 4 weeks of history it reads too high`
-      : `Load is ${ratio} times their usual week`,
-    ...reasons,
-  ];
+/** A provisional flag is no signal, so `evidence` has no sentence for it. */
+export function listFlagReasons({ evidence, isRiskProvisional, loadRatio }: DayStatus): string[] {
+  return isRiskProvisional && loadRatio !== null
+    ? [
+        ...evidence,
+        `Load ratio ${formatLoadRatio(loadRatio)} only looks high because logging began under 4 weeks ago`,
+      ]
+    : evidence;
 }
 
 function listKeyEvents(playerDays: readonly PlayerDay[]): KeyEvent[] {

@@ -29,11 +29,6 @@ export function buildGroupRosters(
   return [...rosters.values()];
 }
 
-export function filterGroups(groups: readonly Group[], searchText: string): Group[] {
-  const candidates = groups.map(group => ({ group, displayName: group.name }));
-  return filterByName(candidates, searchText).map(({ group }) => group);
-}
-
 /** Flattens the roster for a list. A group whose own name matches keeps all its players. */
 export function listRosterItems(
   rosters: readonly GroupRoster[],
@@ -43,7 +38,7 @@ export function listRosterItems(
   const items: RosterItem[] = [];
   for (const roster of rosters) {
     const { group } = roster;
-    const isGroupMatch = filterGroups([group], searchText).length > 0;
+    const isGroupMatch = filterByName([{ displayName: group.name }], searchText).length > 0;
     const players = isGroupMatch ? roster.players : filterByName(roster.players, searchText);
     if (isGroupMatch || players.length > 0) {
       items.push({ kind: 'group', key: group.id, ...roster });

@@ -38,7 +38,7 @@ function AssessmentOverview({ group: { id: groupId, name }, players }: GroupRost
               icon={TEMPLATE_ICONS[template]}
               tone="green"
               title={ASSESSMENT_TEMPLATES[template].name}
-              subtitle={ASSESSMENT_TEMPLATES[template].items.map(({ label }) => label).join(' · ')}
+              subtitle={ASSESSMENT_TEMPLATES[template].items.map(({ label }) => label).join(', ')}
               trailing={hasDraft({ groupId, template }) && <Badge tone="amber" label="Draft" />}
               onPress={() => navigation.navigate('GroupAssessmentEditor', { groupId, template })}
             />

@@ -54,7 +54,14 @@ export function InjuryEditorScreen({ route }: ScreenProps<'InjuryEditor'>): Reac
       {({ control, watch }) => (
         <>
           <FormField control={control} name="bodyArea">
-            {field => <ChoiceField {...field} label="Where does it hurt?" options={AREA_OPTIONS} />}
+            {field => (
+              <ChoiceField
+                {...field}
+                label="Where does it hurt?"
+                layout="fill"
+                options={AREA_OPTIONS}
+              />
+            )}
           </FormField>
           {hasBodySide(watch('bodyArea')) && (
             <FormField control={control} name="side">

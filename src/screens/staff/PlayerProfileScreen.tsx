@@ -2,8 +2,13 @@ import type { ReactNode } from 'react';
 import { PlayerAssessmentsSection } from '../../components/groupAssessments/PlayerAssessmentsSection';
 import { CurrentInjurySection } from '../../components/injuries/CurrentInjurySection';
 import { InjuryHistorySection } from '../../components/injuries/InjuryHistorySection';
+import { LoadChartCard } from '../../components/readiness/LoadChartCard';
+import { ReadinessTrendCard } from '../../components/readiness/ReadinessTrendCard';
+import { TrainingPatternNotes } from '../../components/readiness/TrainingPatternNotes';
+import { ViewerReadinessCard } from '../../components/readiness/ViewerReadinessCard';
 import { PlayerStatTiles } from '../../components/staff/PlayerStatTiles';
 import { ListGroup, ListRow, Screen } from '../../components/ui';
+import { PlayerVideosSection } from '../../components/video/PlayerVideosSection';
 import { useGroups } from '../../hooks/academy/useGroups';
 import { usePlayerSummary } from '../../hooks/common/usePlayers';
 import type { ScreenProps } from '../../routes';
@@ -26,8 +31,12 @@ export function PlayerProfileScreen({
   ];
   return (
     <Screen title={displayName} subtitle={details.filter(Boolean).join(' · ')}>
+      <ViewerReadinessCard playerId={playerId} />
       <CurrentInjurySection playerId={playerId} canReport />
       <PlayerStatTiles player={player} />
+      <ReadinessTrendCard playerId={playerId} />
+      <LoadChartCard playerId={playerId} />
+      <TrainingPatternNotes playerId={playerId} />
       <ListGroup>
         <ListRow
           icon="calendar"
@@ -37,6 +46,7 @@ export function PlayerProfileScreen({
           onPress={() => navigation.navigate('TrainingPlan', { playerId, name: displayName })}
         />
       </ListGroup>
+      <PlayerVideosSection playerId={playerId} />
       <PlayerAssessmentsSection playerId={playerId} />
       <InjuryHistorySection playerId={playerId} />
     </Screen>
