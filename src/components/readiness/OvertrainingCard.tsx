@@ -14,7 +14,10 @@ const TONES = { none: 'green', elevated: 'amber', high: 'red' } satisfies Record
 >;
 
 interface Props {
-  day: Pick<DayStatus, 'date' | 'overtrainingStatus' | 'loadRatio' | 'isRiskProvisional'>;
+  day: Pick<
+    DayStatus,
+    'date' | 'overtrainingStatus' | 'loadRatio' | 'hasInjuryRisk' | 'isRiskProvisional'
+  >;
   evidence: string[];
   schedule: Schedule;
   onPress(): void;
@@ -22,10 +25,11 @@ interface Props {
 
 function describeLoadRatio({ day, schedule }: Pick<Props, 'day' | 'schedule'>): string {
   const unansweredCount = listUnansweredPlay(schedule, day.date).length;
+  const isRatioInEvidence = day.hasInjuryRisk && !day.isRiskProvisional;
   return [
     day.loadRatio === null
       ? 'No training logged in the last 4 weeks.'
-      : `Load is ${formatLoadRatio(day.loadRatio)} times a usual week.`,
+      : !isRatioInEvidence && `Load is ${formatLoadRatio(day.loadRatio)} times a usual week.`,
     day.isRiskProvisional && 'That only looks high because logging began under 4 weeks ago.',
     unansweredCount > 0 &&
       `${formatCount(unansweredCount, 'unanswered session counts', 'unanswered sessions count')} as rest.`,
@@ -40,15 +44,18 @@ export function OvertrainingCard({ day, evidence, schedule, onPress }: Props): R
     return null;
   }
   const tone = TONES[day.overtrainingStatus];
+  const ratioText = describeLoadRatio({ day, schedule });
   return (
     <Card testID="overtraining" onPress={onPress}>
       <Row gap="md">
         <IconBadge icon={evidence.length > 0 ? 'warning' : 'shield'} tone={tone} />
         <Column isFlexible gap="none">
           <AppText variant="bodyStrong">{OVERTRAINING_LABELS[day.overtrainingStatus]}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {describeLoadRatio({ day, schedule })}
-          </AppText>
+          {ratioText ? (
+            <AppText variant="caption" color="textMuted">
+              {ratioText}
+            </AppText>
+          ) : null}
         </Column>
       </Row>
       {evidence.length > 0 && (

@@ -1,13 +1,25 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { findAdviceTopic } from '../../domain/readiness/advice';
+import type { AdviceTopic } from '../../domain/readiness/adviceRules';
 import { buildGuidance } from '../../domain/readiness/guidance';
 import type { Schedule } from '../../domain/training/schedule';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { type TodayReadiness, useScoreChangeNotice } from '../../hooks/readiness/useTodayReadiness';
 import { colors, spacing } from '../../theme';
-import { AppText, Button, Column, Row } from '../ui';
+import { AppText, Button, Column, type IconSource, Row } from '../ui';
 import { IconLine } from './IconLine';
 import { RecommendationCard } from './RecommendationCard';
+
+const TOPIC_ICONS: Record<AdviceTopic, IconSource> = {
+  help: 'chat',
+  body: 'firstAid',
+  sleep: 'moon',
+  heart: 'heart',
+  effort: 'ball',
+  load: 'chart',
+  water: 'drop',
+};
 
 interface Props {
   readiness: TodayReadiness;
@@ -42,7 +54,11 @@ export function TodayHero({ readiness, schedule }: Props): ReactNode {
         <Column gap="sm" style={styles.advice}>
           {guidance && <AppText variant="bodyStrong">{guidance.action}</AppText>}
           {day.advice.map(line => (
-            <IconLine key={line} icon="check" text={line} />
+            <IconLine
+              key={line}
+              icon={TOPIC_ICONS[findAdviceTopic(line) ?? 'effort']}
+              text={line}
+            />
           ))}
         </Column>
       )}

@@ -37,19 +37,19 @@ function TrendPlot({ trend }: { trend: Trend }): ReactNode {
   const { name, points, range, formatValue } = trend;
   const [width, setWidth] = useState(0);
   const [selectedDate, setSelectedDate] = useState<DateKey | null>(null);
-  const latestPoint = points.filter(({ value }) => value !== null).at(-1);
-  if (!latestPoint) {
+  const knownPoints = points.filter(({ value }) => value !== null);
+  const point = knownPoints.find(({ date }) => date === selectedDate) ?? knownPoints.at(-1);
+  if (!point || point.value === null) {
     return <AppText color="textMuted">{EMPTY_MESSAGES[name] ?? EMPTY_METRIC_MESSAGE}</AppText>;
   }
-  const point = points.find(({ date }) => date === selectedDate) ?? latestPoint;
   const { value, reference } = point;
   const dateText = formatRelativeDate(point.date, points[points.length - 1].date);
   return (
     <>
       <Column gap="none" testID={`trend-${name}-value`}>
-        <AppText variant="title">{value === null ? 'No data' : formatValue(value)}</AppText>
+        <AppText variant="title">{formatValue(value)}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {value !== null && reference
+          {reference
             ? `${dateText} · ${formatLoadRatio(value / reference)} times the usual ${formatValue(reference)}`
             : dateText}
         </AppText>

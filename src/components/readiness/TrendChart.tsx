@@ -13,6 +13,13 @@ export const CHART_HEIGHT = 190;
 export const RANGE_OPACITY = 0.14;
 const MAX_WEEKDAY_POINT_COUNT = 7;
 
+/** Values that the axis always includes, in plotted units. */
+const AXIS_ANCHORS: Partial<Record<Trend['name'], number[]>> = {
+  readiness: [0],
+  load: [0],
+  sleepMin: [6],
+};
+
 const CHART_THEME: CartesianChartTheme = {
   background: colors.transparent,
   plotBackground: colors.transparent,
@@ -67,7 +74,7 @@ function buildChartModel({ name, points, range }: Trend): {
   const extents = [
     ...rows.flatMap(({ value, reference }) => [value, reference]).filter(value => value !== null),
     ...(range ? [range.min / divisor, range.max / divisor] : []),
-    ...(name === 'readiness' || name === 'load' ? [0] : []),
+    ...(AXIS_ANCHORS[name] ?? []),
   ];
   return { rows, min: Math.min(...extents), max: Math.max(...extents), divisor };
 }

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { getFirstName } from '../../domain/common/format';
 import { getDayStatus } from '../../domain/readiness/dayStatus';
-import { RECOMMENDATION_LABELS } from '../../domain/readiness/labels';
+import { buildGuidance } from '../../domain/readiness/guidance';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useNow } from '../../hooks/common/useClock';
 import { usePlayerSummary, usePlayerToday } from '../../hooks/common/usePlayers';
 import { useSchedule } from '../../hooks/training/useSchedule';
 import { QueryState } from '../ui';
 import { OvertrainingCard } from './OvertrainingCard';
-import { RecentNotes } from './RecentNotes';
+import { RecentLogDetails } from './RecentLogDetails';
 import { RecommendationCard } from './RecommendationCard';
 
 /** A player's day for a coach or parent, from the summary that the server keeps. */
@@ -26,11 +26,13 @@ export function ViewerReadinessCard({ playerId }: { playerId: string }): ReactNo
       <RecommendationCard
         day={day}
         headline={
-          day.recommendation ? RECOMMENDATION_LABELS[day.recommendation] : 'No log yet today'
+          day.recommendation
+            ? buildGuidance(day.recommendation, schedule, day.date).headline
+            : 'No log yet today'
         }
         emptyMessage={`The score appears when ${getFirstName(summary.displayName)} logs how they feel.`}
       >
-        <RecentNotes playerId={playerId} today={day.date} />
+        <RecentLogDetails playerId={playerId} today={day.date} />
       </RecommendationCard>
       <OvertrainingCard
         day={day}

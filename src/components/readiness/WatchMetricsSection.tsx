@@ -2,12 +2,14 @@ import { type ReactNode, useMemo } from 'react';
 import type { DateKey } from '../../domain/common/dates';
 import { indexByDay } from '../../domain/readiness/history';
 import { listLatestMetrics } from '../../domain/readiness/latestMetrics';
-import { METRICS } from '../../domain/readiness/metrics';
+import { type MetricName, METRICS } from '../../domain/readiness/metrics';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useRecentBiometricDays } from '../../hooks/readiness/useRecentHistory';
 import { LastSyncLabel } from '../health/LastSyncLabel';
 import { Row, Section, StatTile } from '../ui';
 import { Sparkline } from './Sparkline';
+
+const SPARKLINE_METRICS: MetricName[] = ['sleepMin', 'hrvMs', 'restingHr', 'steps'];
 
 export function WatchMetricsSection({
   playerId,
@@ -35,7 +37,7 @@ export function WatchMetricsSection({
             caption={caption}
             onPress={() => navigation.navigate('Trends', { playerId, trendName: name })}
           >
-            <Sparkline values={recentValues} />
+            {SPARKLINE_METRICS.includes(name) && <Sparkline values={recentValues} />}
           </StatTile>
         ))}
       </Row>

@@ -1,14 +1,18 @@
-import { ADVICE_RULES, type AdviceRule, type DayFacts } from './adviceRules';
+import { ADVICE_RULES, type AdviceRule, type AdviceTopic, type DayFacts } from './adviceRules';
 import type { Recommendation } from './schemas';
 
 const MAX_ADVICE_COUNT = 3;
-const RECOVERED_ADVICE = 'Warm up, bring your bottle and enjoy your tennis.';
+const RECOVERED_ADVICE = 'Keep up your routine of sleep, food and water.';
 
 export interface Advice {
   /** Null without a log, unless something else already rules out training as planned. */
   recommendation: Recommendation | null;
   reasons: string[];
   advice: string[];
+}
+
+export function findAdviceTopic(line: string): AdviceTopic | null {
+  return ADVICE_RULES.find(rule => rule.advice === line || rule.restAdvice === line)?.topic ?? null;
 }
 
 function selectRecommendation(rules: AdviceRule[], facts: DayFacts): Recommendation | null {

@@ -18,8 +18,8 @@ export interface Guidance {
 
 const MATCH_GUIDANCE: Record<Recommendation, Guidance> = {
   asPlanned: {
-    headline: 'Play your match',
-    action: "You're ready for today's match. Stick to your usual warm-up.",
+    headline: 'Ready to play',
+    action: "Stick to your usual warm-up for today's match.",
   },
   reduce: {
     headline: 'Go easier',
@@ -60,7 +60,7 @@ function describePlanAction(recommendation: Recommendation, plans: UnansweredPla
     durationMin * REDUCED_DURATION_FACTOR,
     durationMin < 15 ? 1 : 5,
   );
-  return `Cut today's ${type} session from ${formatDuration(durationMin)} to ${formatDuration(reducedMin)}, at effort ${Math.min(rpe, MAX_REDUCED_RPE)} at most.${hasOthers ? ' Keep the rest of the day light.' : ''}`;
+  return `Cut today's ${type} session to ${formatDuration(reducedMin)}, at effort ${Math.min(rpe, MAX_REDUCED_RPE)} or less.${hasOthers ? ' Keep the rest of the day light.' : ''}`;
 }
 
 export function buildGuidance(
@@ -92,7 +92,7 @@ export function explainRecommendation({
   if (recommendation === 'asPlanned') {
     return band === 'green'
       ? 'Recovered well, with no reason to hold back.'
-      : 'Amber is a small dip, not enough to change the plan.';
+      : 'Amber is a dip, but not enough to change the plan.';
   }
   if (reasons.length === 0) {
     return null;

@@ -16,6 +16,22 @@ export interface LatestMetric {
   recentValues: (number | null)[];
 }
 
+function describeReading(
+  biometricDays: DayIndex<BiometricEntry>,
+  day: BiometricEntry,
+  name: MetricName,
+  today: DateKey,
+): string {
+  if (day.date !== today) {
+    return formatRelativeDate(day.date, today);
+  }
+  if (name === 'steps' || name === 'activeKcal') {
+    return 'So far today';
+  }
+  const usual = computeBaseline(listBaselineValues(biometricDays, day, name));
+  return usual ? `Usually ${formatMetricAmount(name, usual.mean)}` : 'Today';
+}
+
 /** Lists the newest value of each metric that has one in the last 30 days. */
 export function listLatestMetrics(
   biometricDays: DayIndex<BiometricEntry>,
@@ -28,15 +44,11 @@ export function listLatestMetrics(
     if (!day || value === null) {
       return [];
     }
-    const usual =
-      day.date === today && computeBaseline(listBaselineValues(biometricDays, day, name));
     const period = { today, dayCount: SPARKLINE_DAY_COUNT };
     return {
       name,
       amountText: formatMetricAmount(name, value),
-      caption: usual
-        ? `Usually ${formatMetricAmount(name, usual.mean)}`
-        : formatRelativeDate(day.date, today),
+      caption: describeReading(biometricDays, day, name, today),
       recentValues: buildMetricTrend(name, biometricDays, null, period).points.map(
         point => point.value,
       ),

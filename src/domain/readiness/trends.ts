@@ -51,7 +51,7 @@ function listPeriodDates({ today, dayCount }: TrendPeriod): DateKey[] {
   return listDates(shiftDate(today, 1 - dayCount), today);
 }
 
-export function listTrendValues({ points }: Trend): number[] {
+function listTrendValues({ points }: Trend): number[] {
   return points.flatMap(({ value }) => value ?? []);
 }
 
@@ -84,7 +84,8 @@ export function buildLoadTrend(sessions: readonly SessionEntry[], period: TrendP
   return {
     name: 'load',
     label: 'Training load',
-    description: 'Load is minutes times effort. Over 1.5 times a usual week is a big jump.',
+    description:
+      'Load is minutes times effort. After 4 weeks of logging, over 1.5 times a usual week is a big jump.',
     points: listPeriodDates(period).map(date => {
       const { acuteLoad, chronicLoad } = computeLoadStatus(dailyLoads, date, null);
       return chronicLoad > 0

@@ -1,7 +1,15 @@
 import { type ReactNode, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { TrendCard } from '../../components/readiness/TrendCard';
-import { AppText, ChoiceField, ListGroup, ListRow, Screen, Section } from '../../components/ui';
+import {
+  AppText,
+  ChoiceField,
+  type IconSource,
+  ListGroup,
+  ListRow,
+  Screen,
+  Section,
+} from '../../components/ui';
 import {
   DEFAULT_TREND_DAY_COUNT,
   formatTrendMean,
@@ -13,6 +21,16 @@ import { usePlayerSummary } from '../../hooks/common/usePlayers';
 import { useLoadTrend, useMetricTrends, useReadinessTrend } from '../../hooks/readiness/useTrends';
 import type { ScreenProps } from '../../routes';
 
+const TREND_ICONS: Record<TrendName, IconSource> = {
+  readiness: 'gauge',
+  load: 'ball',
+  sleepMin: 'moon',
+  hrvMs: 'pulse',
+  restingHr: 'heart',
+  steps: 'flag',
+  activeKcal: 'sun',
+  vo2Max: 'chart',
+};
 const PERIOD_OPTIONS = TREND_DAY_COUNTS.map(value => ({ value, label: `${value} days` }));
 
 export function TrendsScreen({ route, navigation }: ScreenProps<'Trends'>): ReactNode {
@@ -53,9 +71,11 @@ export function TrendsScreen({ route, navigation }: ScreenProps<'Trends'>): Reac
           {results.map(({ trend, status }) => (
             <ListRow
               key={trend.name}
+              icon={TREND_ICONS[trend.name]}
+              tone={trend === selectedResult.trend ? 'water' : 'neutral'}
               title={trend.label}
               trailing={
-                <AppText color={trend === selectedResult.trend ? 'accent' : 'textSecondary'}>
+                <AppText color="textSecondary">
                   {status === 'ready' ? (formatTrendMean(trend) ?? 'No data') : '–'}
                 </AppText>
               }

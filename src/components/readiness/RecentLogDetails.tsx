@@ -8,7 +8,13 @@ import { Badge, Row } from '../ui';
 import { IconLine } from './IconLine';
 
 /** Today's answers that are worse than normal, and the notes that can still affect today. */
-export function RecentNotes({ playerId, today }: { playerId: string; today: DateKey }): ReactNode {
+export function RecentLogDetails({
+  playerId,
+  today,
+}: {
+  playerId: string;
+  today: DateKey;
+}): ReactNode {
   const { records } = useRecentWellnessLogs(playerId);
   const logs = listLoggableDates(today).map(date => records.find(log => log.date === date));
   const [todayLog] = logs;
