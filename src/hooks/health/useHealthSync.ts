@@ -1,14 +1,13 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { getReadStartDate } from '../../domain/health/changedDays';
 import type { BiometricDay } from '../../domain/health/schemas';
 import type { HealthStatus } from '../../domain/health/status';
 import type { Preference } from '../../store/preferencesSlice';
 import { syncHealth } from '../../sync/health/healthSync';
 import { useAccount } from '../common/useAccount';
-import { getDeviceTimeZone, useToday } from '../common/useClock';
+import { getDeviceTimeZone } from '../common/useClock';
 import { usePreference } from '../common/usePreference';
 import { useServices } from '../common/useServices';
-import { useBiometricDays } from './useBiometricDays';
+import { useRecentBiometricDays } from '../readiness/useRecentHistory';
 
 /** Kept on the device, because a sync that finds nothing new writes no document. */
 const LAST_SYNC_PREFERENCE: Preference<number | null> = {
@@ -34,7 +33,8 @@ export function useHealthSync(): HealthSync {
   const { healthSource, storage } = useServices();
   const { userId, writeQueue, queryClient } = useAccount();
   const [deviceSyncedAt, setDeviceSyncedAt] = usePreference(LAST_SYNC_PREFERENCE);
-  const { records, status } = useBiometricDays(userId, getReadStartDate(useToday()), 'sync');
+  // Today has the same listener, so comparing with the stored days costs no reads.
+  const { records, status } = useRecentBiometricDays(userId);
   const areDaysKnown = status === 'ready';
   const queryKey = ['healthSync', { areDaysKnown }];
 

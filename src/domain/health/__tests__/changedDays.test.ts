@@ -1,5 +1,6 @@
 import { listDates, shiftDate, toZonedDateKey } from '../../common/dates';
-import { EMPTY_METRIC_VALUES, findChangedDays } from '../changedDays';
+import { getRecentStartDate } from '../../readiness/baselines';
+import { EMPTY_METRIC_VALUES, findChangedDays, getReadStartDate } from '../changedDays';
 import { buildQuantity, buildSleep } from './sampleBuilders';
 
 const AUCKLAND = 'Pacific/Auckland';
@@ -42,6 +43,10 @@ function createStore() {
   }
   return { daysByDate, applySync };
 }
+
+test("Today's query, which the sync shares, covers every day that the sync compares", () => {
+  expect(getRecentStartDate('2027-01-10') <= getReadStartDate('2027-01-10')).toBe(true);
+});
 
 describe('in one zone', () => {
   const time = '2027-01-10T20:00Z';
