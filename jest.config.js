@@ -22,7 +22,7 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
-        'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|immer|react-redux|react-error-boundary|@?firebase))',
+        'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|@dr.pogodin|immer|react-redux|react-error-boundary|@?firebase))',
       ],
     },
     { ...nodeProject, displayName: 'backend', testMatch: ['**/__tests__/**/*.backend.test.ts'] },

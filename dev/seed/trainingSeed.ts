@@ -99,7 +99,7 @@ function buildPlayerSessions(
     const date = shiftDate(today, -ageInDays);
     addSession(
       buildScopedId(player.id, `extra-${date}`),
-      { date, type: 'court', startTime: '07:30', durationMin: 90, rpe: 7 },
+      { date, type: 'court', startTime: '07:30', durationMin: 120, rpe: 8 },
       { planned: false },
     );
   }

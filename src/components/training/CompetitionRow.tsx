@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { DateKey } from '../../domain/common/dates';
 import { formatCompetitionDates, formatCountdown } from '../../domain/training/competitions';
 import type { Competition } from '../../domain/training/schemas';
-import { Badge, ListRow } from '../ui';
+import { ListRow } from '../ui';
 
 interface Props {
   competition: Pick<Competition, 'name' | 'startDate' | 'endDate' | 'key'>;
@@ -16,8 +16,7 @@ export function CompetitionRow({ competition, today, onPress }: Props): ReactNod
       icon={competition.key ? 'star' : 'flag'}
       tone={competition.key ? 'amber' : 'neutral'}
       title={competition.name}
-      subtitle={(competition.key ? 'Key event · ' : '') + formatCompetitionDates(competition)}
-      trailing={<Badge label={formatCountdown(competition, today)} />}
+      subtitle={`${formatCountdown(competition, today)}${competition.key ? ' · Key event' : ''}\n${formatCompetitionDates(competition)}`}
       onPress={onPress}
     />
   );

@@ -36,5 +36,5 @@ export function Section({ title, action, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingLeft: spacing.xs, paddingTop: spacing.sm },
-  action: { flexShrink: 1, marginVertical: -spacing.md },
+  action: { maxWidth: '60%', marginVertical: -spacing.md },
 });
