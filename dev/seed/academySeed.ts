@@ -14,7 +14,7 @@ import type { SeedContext } from './seedModule';
 
 const ACADEMY: AcademyFixture = {
   ...DEMO_ACADEMY,
-  inviteCode: 'HTA479',
+  inviteCode: 'HTC479',
   members: DEMO_PEOPLE.filter(({ isAcademyMember }) => isAcademyMember),
   groups: DEMO_GROUPS.map(({ id, name, coachIds }) => ({
     id,

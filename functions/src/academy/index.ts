@@ -10,7 +10,7 @@ import {
   endParentLinkHandler,
   requestParentLinkHandler,
 } from './parentLinks';
-import { onUserUpdated } from './userChanges';
+import { userUpdated } from './userChanges';
 
 export const academyFeature: ServerFeature = {
   handlers: [
@@ -29,5 +29,5 @@ export const academyFeature: ServerFeature = {
     acceptParentLinkHandler,
     endParentLinkHandler,
   ],
-  triggers: { onUserUpdated },
+  triggers: { userUpdated },
 };

@@ -1,4 +1,4 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { LINK_CODE_LENGTH } from '../../../src/domain/academy/codes';
 import {
   createLinkCodeCallable,
@@ -14,22 +14,26 @@ const CODE_LIFETIME_MS = MS_PER_DAY;
 /** A code with less time left is not shown again, although it works until it expires. */
 const MIN_REMAINING_MS = MS_PER_HOUR;
 
-export function readLinkCodes(playerId: string): Promise<LinkCode[]> {
-  return readRecords(linkCodesCollection, codes => codes.where('playerId', '==', playerId));
+export function readLinkCodes(playerId: string, transaction?: Transaction): Promise<LinkCode[]> {
+  return readRecords(
+    linkCodesCollection,
+    codes => codes.where('playerId', '==', playerId),
+    transaction,
+  );
 }
 
 /** Returns the player's unused code if there is one, because a parent may already have it. */
 export const createLinkCodeHandler = createUserHandler(
   createLinkCodeCallable,
   ['player'],
-  async (_, player) => {
-    const currentCode = (await readLinkCodes(player.id)).find(
-      ({ isUsed, expiresAtMs }) => !isUsed && expiresAtMs > Date.now() + MIN_REMAINING_MS,
-    );
-    if (currentCode) {
-      return { code: currentCode.id, expiresAtMs: currentCode.expiresAtMs };
-    }
-    return getDatabase().runTransaction(async transaction => {
+  (_, player) =>
+    getDatabase().runTransaction(async transaction => {
+      const currentCode = (await readLinkCodes(player.id, transaction)).find(
+        ({ isUsed, expiresAtMs }) => !isUsed && expiresAtMs > Date.now() + MIN_REMAINING_MS,
+      );
+      if (currentCode) {
+        return { code: currentCode.id, expiresAtMs: currentCode.expiresAtMs };
+      }
       const code = await generateUnusedCode(linkCodesCollection, LINK_CODE_LENGTH, transaction);
       const expiresAtMs = Date.now() + CODE_LIFETIME_MS;
       transaction.create(getDocumentRef(linkCodesCollection, code), {
@@ -40,6 +44,5 @@ export const createLinkCodeHandler = createUserHandler(
         expiresAt: Timestamp.fromMillis(expiresAtMs),
       });
       return { code, expiresAtMs };
-    });
-  },
+    }),
 );

@@ -9,8 +9,11 @@ import {
   playerSummariesCollection,
 } from '../../../src/domain/players/summary';
 import { getDatabase, getDocumentRef, readRecord, readRecords } from '../core/firebase';
+import { recomputePlayer } from '../readiness/recomputePlayer';
 import { readPlayerAccess, refreshStaffAccess, writeParentAccess } from './accessLists';
 import { readUserLinks } from './records';
+
+const READINESS_FIELDS = ['birthYear', 'timeZone'];
 
 async function copyUserDetails(userId: string, transaction: Transaction): Promise<User | null> {
   const user = await readRecord(usersCollection, userId, transaction);
@@ -58,9 +61,10 @@ async function copyUserDetails(userId: string, transaction: Transaction): Promis
 }
 
 /** Copies from the stored user and not from the event, because events arrive in any order. */
-export async function propagateUserChange(
+async function propagateUserChange(
   userId: string,
   changedFields: readonly string[],
+  changedAtMs: number,
 ): Promise<void> {
   const user = await getDatabase().runTransaction(transaction =>
     copyUserDetails(userId, transaction),
@@ -72,16 +76,19 @@ export async function propagateUserChange(
       ),
     );
   }
+  if (user?.role === 'player' && READINESS_FIELDS.some(field => changedFields.includes(field))) {
+    await recomputePlayer(userId, undefined, { changedAtMs });
+  }
 }
 
-export const onUserUpdated = onDocumentUpdated(
+export const userUpdated = onDocumentUpdated(
   { document: `${usersCollection.name}/{userId}`, retry: true },
-  async ({ data }) => {
+  async ({ data, time }) => {
     const changedFields = Object.keys(playerDetailsSchema.shape).filter(
       field => data?.before.get(field) !== data?.after.get(field),
     );
     if (data && changedFields.length > 0) {
-      await propagateUserChange(data.after.id, changedFields);
+      await propagateUserChange(data.after.id, changedFields, Date.parse(time));
     }
   },
 );

@@ -1,19 +1,7 @@
 import type { ReactNode } from 'react';
-import { type AcademyNameForm, useAcademyNameForm } from '../../hooks/academy/useAcademyForms';
-import { FormTextField, Sheet, SubmitButton } from '../ui';
-
-export function AcademyNameField({ form }: { form: AcademyNameForm }): ReactNode {
-  return (
-    <FormTextField
-      control={form.control}
-      name="name"
-      label="Academy name"
-      autoCapitalize="words"
-      returnKeyType="done"
-      onSubmitEditing={() => form.submitForm()}
-    />
-  );
-}
+import { useAcademyNameForm } from '../../hooks/academy/useAcademyForms';
+import { Sheet } from '../ui';
+import { AcademyNameField, SingleFieldSubmitButton } from './SingleFieldForm';
 
 interface Props {
   /** Null creates the academy. */
@@ -26,7 +14,7 @@ export function AcademyNameSheet({ currentName, onClose }: Props): ReactNode {
   return (
     <Sheet title={currentName ? 'Rename academy' : 'Create your academy'} onClose={onClose}>
       <AcademyNameField form={form} />
-      <SubmitButton form={form} label={currentName ? 'Save name' : 'Create academy'} />
+      <SingleFieldSubmitButton form={form} label={currentName ? 'Save name' : 'Create academy'} />
     </Sheet>
   );
 }

@@ -19,7 +19,7 @@ export function CoachRequestList(): ReactNode {
           <RequestCard
             key={id}
             displayName={displayName}
-            subtitle={`${email} · ${formatElapsedTime(createdAt, nowMs)}`}
+            subtitle={`${email}\nAsked ${formatElapsedTime(createdAt, nowMs)}`}
             acceptLabel="Approve"
             onAnswer={async isApproved => {
               await answerRequest({ coachId: id, isApproved });

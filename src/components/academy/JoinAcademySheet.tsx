@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Role } from '../../domain/account/user';
-import { type CodeForm, useJoinForm } from '../../hooks/academy/useAcademyForms';
+import { useJoinForm } from '../../hooks/academy/useAcademyForms';
 import { useCurrentUser } from '../../hooks/common/useUser';
-import { AppText, Sheet, SubmitButton, useToast } from '../ui';
-import { CodeField } from './CodeField';
+import { AppText, Sheet, useToast } from '../ui';
+import { InviteCodeField, SingleFieldSubmitButton } from './SingleFieldForm';
 
 /** Says what joining or creating an academy changes for each role. */
 export const MEMBERSHIP_EXPLANATIONS: Record<Role, string> = {
@@ -20,16 +20,6 @@ export function formatJoinResult(role: Role, academyName: string): string {
   return role === 'coach' ? `Request sent to ${academyName}` : `You joined ${academyName}`;
 }
 
-export function InviteCodeField({ form }: { form: CodeForm }): ReactNode {
-  return (
-    <CodeField
-      form={form}
-      label="Invite code"
-      hint="Six letters and numbers, from a coach or the director."
-    />
-  );
-}
-
 export function JoinAcademySheet({ onClose }: { onClose(): void }): ReactNode {
   const { role } = useCurrentUser();
   const showToast = useToast();
@@ -41,7 +31,7 @@ export function JoinAcademySheet({ onClose }: { onClose(): void }): ReactNode {
     <Sheet title="Join an academy" onClose={onClose}>
       <AppText color="textSecondary">{MEMBERSHIP_EXPLANATIONS[role]}</AppText>
       <InviteCodeField form={form} />
-      <SubmitButton form={form} label="Join academy" />
+      <SingleFieldSubmitButton form={form} label="Join academy" />
     </Sheet>
   );
 }

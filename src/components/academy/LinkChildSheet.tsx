@@ -3,8 +3,8 @@ import { requestParentLinkCallable } from '../../domain/academy/parentLinks';
 import { getFirstName } from '../../domain/common/format';
 import { useCallable } from '../../hooks/common/useCallable';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
-import { Sheet, SubmitButton, useToast } from '../ui';
-import { CodeField } from './CodeField';
+import { Sheet, useToast } from '../ui';
+import { CodeField, SingleFieldSubmitButton } from './SingleFieldForm';
 
 interface Props {
   onClose(): void;
@@ -27,7 +27,7 @@ export function LinkChildSheet({ onClose, onRequested }: Props): ReactNode {
         label="Family code"
         hint={'Your child finds it in their Profile, under "Link a parent".'}
       />
-      <SubmitButton form={form} label="Send request" />
+      <SingleFieldSubmitButton form={form} label="Send request" />
     </Sheet>
   );
 }

@@ -69,7 +69,9 @@ export function MemberList({ coachFooter }: { coachFooter: ReactNode }): ReactNo
                 value={role}
                 onChange={setRole}
               />
-              <NameSearchField value={searchText} onChange={setSearchText} />
+              {members.length > 0 && (
+                <NameSearchField value={searchText} onChange={setSearchText} />
+              )}
             </Column>
           </Column>
         }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { normalizeCode } from '../common/input';
 
-/** Omits both sides of each look-alike set: 0 O Q, 1 I L, 2 Z, 5 S, 6 G, 8 B and U V. */
-const CODE_ALPHABET = 'ACDEFHJKMNPRTWXY3479';
+/** Omits look-alikes (0 O Q, 1 I L, 2 Z, 5 S, 6 G, 8 B, U V), and vowels so that no word forms. */
+const CODE_ALPHABET = 'CDFHJKMNPRTWXY3479';
 export const INVITE_CODE_LENGTH = 6;
 /** Differs from `INVITE_CODE_LENGTH`, so that a code entered in the wrong field is recognized. */
 export const LINK_CODE_LENGTH = 8;
@@ -48,7 +48,7 @@ export function generateCode(length: number, getRandomIndex: (count: number) => 
   return Array.from({ length }, () => CODE_ALPHABET[getRandomIndex(CODE_ALPHABET.length)]).join('');
 }
 
-/** Example: "ACDE-3479". */
+/** Example: "CDFH-3479". */
 export function formatLinkCode(code: string): string {
   return `${code.slice(0, LINK_CODE_LENGTH / 2)}-${code.slice(LINK_CODE_LENGTH / 2)}`;
 }

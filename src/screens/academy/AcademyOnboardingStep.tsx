@@ -1,11 +1,14 @@
 import { type ReactNode, useState } from 'react';
-import { AcademyNameField } from '../../components/academy/AcademyNameSheet';
 import {
   formatJoinResult,
-  InviteCodeField,
   MEMBERSHIP_EXPLANATIONS,
 } from '../../components/academy/JoinAcademySheet';
 import { LinkChildSheet } from '../../components/academy/LinkChildSheet';
+import {
+  AcademyNameField,
+  InviteCodeField,
+  SingleFieldSubmitButton,
+} from '../../components/academy/SingleFieldForm';
 import { AccountMenuButton } from '../../components/account/AccountMenuButton';
 import {
   AppText,
@@ -15,8 +18,8 @@ import {
   IconBadge,
   ListGroup,
   ListRow,
+  Row,
   Screen,
-  SubmitButton,
   useToast,
 } from '../../components/ui';
 import { useAcademyNameForm, useJoinForm } from '../../hooks/academy/useAcademyForms';
@@ -53,11 +56,14 @@ function StepLayout({ title, submitButton, onDone, children }: LayoutProps): Rea
         </>
       }
     >
+      {children}
       <Card tint="accent">
-        <IconBadge icon="academy" tone="green" />
+        <Row gap="md">
+          <IconBadge icon="academy" tone="green" />
+          <AppText variant="subheading">What happens next</AppText>
+        </Row>
         <AppText color="textSecondary">{MEMBERSHIP_EXPLANATIONS[role]}</AppText>
       </Card>
-      {children}
     </Screen>
   );
 }
@@ -67,7 +73,7 @@ function CreateStep({ onDone }: Props): ReactNode {
   return (
     <StepLayout
       title="Create your academy"
-      submitButton={<SubmitButton form={form} label="Create academy" />}
+      submitButton={<SingleFieldSubmitButton form={form} label="Create academy" />}
       onDone={onDone}
     >
       <AcademyNameField form={form} />
@@ -86,7 +92,7 @@ function JoinStep({ onDone }: Props): ReactNode {
   return (
     <StepLayout
       title="Join your academy"
-      submitButton={<SubmitButton form={form} label="Join academy" />}
+      submitButton={<SingleFieldSubmitButton form={form} label="Join academy" />}
       onDone={onDone}
     >
       <InviteCodeField form={form} />

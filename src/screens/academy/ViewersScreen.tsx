@@ -21,7 +21,7 @@ export function ViewersScreen({ route }: ScreenProps<'Viewers'>): ReactNode {
           <ListRow
             icon="eye"
             title="Shared"
-            subtitle="Readiness, wellness logs and notes, health data, weight, training, food and drink, injuries, attendance, coaches' scores and videos."
+            subtitle="Readiness, wellness logs and notes, health data, weight, training, food and drink, injuries, attendance and videos."
           />
           <ListRow
             icon="lock"
