@@ -24,7 +24,7 @@ export function callAs<Response extends z.ZodType>(
 ): Promise<z.output<Response>> {
   const request = {
     data: { name, input },
-    rawRequest: { ip: '127.0.0.1', headers: {} },
+    rawRequest: { ip: '127.0.0.1', get: (): undefined => undefined },
     auth: account && {
       uid: account.id,
       token: {
@@ -35,5 +35,7 @@ export function callAs<Response extends z.ZodType>(
       },
     },
   };
-  return dispatchCall(SERVER_HANDLERS, request as CallableRequest) as Promise<z.output<Response>>;
+  return dispatchCall(SERVER_HANDLERS, request as unknown as CallableRequest) as Promise<
+    z.output<Response>
+  >;
 }
