@@ -81,7 +81,7 @@ export function TimingControls(props: Props): ReactNode {
           <Button
             variant="text"
             label="Undo"
-            onPress={() => runWrite('undo', () => deleteAdjustment(lastChange.record))}
+            onPress={() => runWrite('timing', () => deleteAdjustment(lastChange.record))}
           />
         </Row>
       )}

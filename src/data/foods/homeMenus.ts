@@ -24,13 +24,27 @@ export const BREAKFAST_MENU: Menu = {
 /** Used only when exclusions or the size of the target rule out `BREAKFAST_MENU`. */
 export const PLAIN_BREAKFAST_MENU: Menu = {
   'Toast and jam': { bread: [1, 4], jam: [0.5, 3], banana: [0, 2], orangeJuice: [0, 1] },
+  'Yogurt with fruit': { yogurt: [1, 1], banana: [0, 1], raisins: [0, 3] },
   'Warm rice with banana': {
-    rice: [0.5, 2.5],
+    rice: [0.25, 2.5],
     banana: [0.5, 2],
     raisins: [0, 4],
     appleJuice: [0, 1],
   },
-  'Eggs and potato': { potato: [1, 2], egg: [1, 2], orangeJuice: [0, 1], banana: [0, 1] },
+  'Eggs and potato': { potato: [0.5, 2], egg: [1, 2], orangeJuice: [0, 1], banana: [0, 1] },
+  'Rice porridge with jam': {
+    rice: [0.25, 2.5],
+    jam: [0.5, 2],
+    strawberries: [0, 1],
+    orangeJuice: [0, 1],
+  },
+  'Chicken and potato hash': {
+    potato: [1, 2],
+    chicken: [0.25, 0.5],
+    orangeJuice: [0, 1],
+    grapes: [0, 1],
+  },
+  'Rice and beans': { rice: [0.25, 2], blackBeans: [0.5, 1], orangeJuice: [0, 1] },
   'Warm quinoa with fruit': { quinoa: [0.5, 2], banana: [0.5, 1], seeds: [0, 3], raisins: [0, 3] },
 };
 
@@ -51,10 +65,16 @@ export const LUNCH_MENU: Menu = {
   },
   'Baked potato with tuna': { potato: [1, 2], tuna: [0.5, 1], carrot: [0.5, 1], orange: [0, 1] },
   'Baked potato with beans': { potato: [0.5, 2], bakedBeans: [0.5, 1], cheddar: [0, 2] },
-  'Pitta with hummus': { pitta: [1, 2], hummus: [3, 6], carrot: [0.5, 1], yogurt: [0, 1] },
+  'Pitta with hummus': {
+    pitta: [1, 2],
+    hummus: [3, 6],
+    carrot: [0.5, 1],
+    yogurt: [0, 1],
+    milk: [0, 1],
+  },
   'Pasta salad': { pasta: [1, 2.5], mozzarella: [1, 2], carrot: [0.5, 1], apple: [0, 1] },
   'Rice and bean bowl': {
-    rice: [0.5, 1.5],
+    rice: [0.25, 1.5],
     blackBeans: [0.5, 1.25],
     avocado: [0.25, 0.5],
     seeds: [0, 3],
@@ -103,7 +123,14 @@ export const DINNER_MENU: Menu = {
     broccoli: [0.5, 1],
     orange: [0, 1],
   },
-  'Lentils with rice': { rice: [0.5, 2], lentils: [0.5, 1.25], broccoli: [0.5, 1], orange: [0, 1] },
+  'Lentil bolognese': { pasta: [0.5, 2.5], lentils: [0.5, 1], tomatoSauce: [0.25, 0.75] },
+  'Bean and quinoa bowl': { quinoa: [0.25, 2], blackBeans: [0.5, 1.25], broccoli: [0.5, 1] },
+  'Lentils with rice': {
+    rice: [0.25, 2],
+    lentils: [0.5, 1.25],
+    broccoli: [0.5, 1],
+    orange: [0, 1],
+  },
   'Chickpea couscous': {
     couscous: [0.5, 2],
     chickpeas: [0.5, 1],

@@ -20,6 +20,7 @@ export const TOP_UP_MENU: Menu = {
   Pretzels: { pretzels: [3, 8] },
   'Apple sauce': { appleSauce: [0.5, 1], crackers: [0, 5] },
   Raisins: { raisins: [2, 5] },
+  Watermelon: { watermelon: [1, 3] },
 };
 
 export const CHANGEOVER_MENU: Menu = {
@@ -40,6 +41,8 @@ export const BREAK_MENU: Menu = {
   'Banana sandwich': { bread: [1, 2], banana: [0.5, 1], sportsDrink: [0, 1] },
   'Watermelon and pretzels': { watermelon: [0.5, 2], pretzels: [2, 8] },
   'Rice cakes with jam': { riceCakes: [1, 4], jam: [0.5, 2], grapes: [0, 1] },
+  'Apple sauce and banana': { appleSauce: [0.5, 1], banana: [0.5, 1] },
+  'Melon and grapes': { watermelon: [0.5, 2], grapes: [0.5, 1.5] },
   'Fruit and sports drink': { grapes: [0.5, 1.5], sportsDrink: [0.5, 1], banana: [0, 1] },
 };
 
@@ -61,12 +64,20 @@ export const PACKED_MEAL_MENU: Menu = {
     honey: [0, 2],
     banana: [0, 1],
   },
+  'Mozzarella sandwich': { bread: [2, 4], mozzarella: [1, 2], grapes: [0, 1], appleJuice: [0, 1] },
   'Tofu rice box': { rice: [0.5, 3], tofu: [0.25, 0.5], grapes: [0, 1.5], appleJuice: [0, 1] },
   'Tofu bagel': { bagel: [0.5, 2], tofu: [0.25, 0.5], grapes: [0, 1], appleJuice: [0, 1] },
 };
 
-/** Free of every listed allergen, for a meal before play when nothing else fits. */
+/** Meals before play without a protein food, for when nothing else fits. */
 export const PLAIN_MEAL_MENU: Menu = {
+  'Tomato pasta box': {
+    pasta: [0.5, 3],
+    tomatoSauce: [0.25, 0.5],
+    grapes: [0, 1],
+    appleJuice: [0, 1],
+  },
+  'Noodle box and fruit': { noodles: [0.25, 3], watermelon: [0.5, 2], orangeJuice: [0, 1] },
   'Rice box and fruit': { rice: [0.25, 3], grapes: [0.5, 1.5], banana: [0, 1], appleJuice: [0, 1] },
 };
 

@@ -1,9 +1,10 @@
 import { formatNumber } from '../common/format';
 import { computeSum, roundToMultiple } from '../common/statistics';
+import { MIN_BREAK_MIN } from './breakSteps';
 import { findSweatRate, REHYDRATION_FACTOR } from './fluid';
 import { toMinute } from './minutes';
 import type { DayContext, StepDraft } from './planTypes';
-import { MAX_SINGLE_DRINK_ML, MIN_BREAK_MIN } from './playSteps';
+import { MAX_SINGLE_DRINK_ML } from './stepParts';
 
 const LOW_HYDRATION_ML_PER_KG = 5;
 const LOW_HYDRATION_LEAD_MIN = 90;

@@ -1,8 +1,7 @@
-import { formatDuration } from '../common/format';
-import { clampValue, computeSum, roundToMultiple } from '../common/statistics';
+import { clampValue, computeSum } from '../common/statistics';
+import { buildBreakSteps, MIN_BREAK_MIN } from './breakSteps';
 import type { MenuName } from './foods';
 import {
-  type CarbohydrateRuleName,
   computeCarbohydrate,
   computePlayCarbohydrate,
   LONG_PLAY_MIN,
@@ -10,99 +9,22 @@ import {
 } from './fuel';
 import { findMealSlot, getLightMenus, MEAL_WINDOWS, MIN_MEAL_LEAD_MIN } from './mealSteps';
 import { toMinute } from './minutes';
-import type { DayContext, FuelTarget, PlayBlock, StepDraft } from './planTypes';
+import type { DayContext, StepDraft } from './planTypes';
 import { MAX_MEAL_LEAD_MIN } from './playBlocks';
+import {
+  buildLightFuel,
+  buildTopUp,
+  computeAfterPlayDrink,
+  DEFAULT_MEAL_LEAD_MIN,
+} from './stepParts';
 
-const DEFAULT_MEAL_LEAD_MIN = 150;
 const FULL_MEAL_LEAD_MIN = 90;
 const EARLIEST_SMALL_MEAL_MINUTE = toMinute('06:00');
 /** After play that ends later than this, there is no time for a recovery snack and then dinner. */
 const LATE_FINISH_MINUTE = toMinute('19:15');
-export const MIN_BREAK_MIN = 15;
 /** From this gap on, recovery and the next meal before play are separate steps. */
 const SEPARATE_MEALS_GAP_MIN = 300;
 const MIN_PLAY_CARBOHYDRATE_G = 10;
-const AFTER_PLAY_ML_PER_KG_HOUR = 4;
-export const MAX_SINGLE_DRINK_ML = 500;
-
-interface BreakTier {
-  minGapMin: number;
-  offsetMin: number;
-  kind: 'meal' | 'snack';
-  title: string;
-  advice: string;
-  ruleName: CarbohydrateRuleName;
-  menuNames: MenuName[];
-}
-
-const BREAK_TIERS: BreakTier[] = [
-  {
-    minGapMin: 180,
-    offsetMin: 20,
-    kind: 'meal',
-    title: 'Meal in the break',
-    advice: 'one meal to recover and to fuel up again',
-    ruleName: 'preMatch',
-    menuNames: ['packedMeal', 'plainMeal'],
-  },
-  {
-    minGapMin: 120,
-    offsetMin: 15,
-    kind: 'meal',
-    title: 'Light meal in the break',
-    advice: 'time for a light meal, so eat it early',
-    ruleName: 'lightMeal',
-    menuNames: ['packedMeal', 'break', 'plainMeal'],
-  },
-  {
-    minGapMin: 60,
-    offsetMin: 10,
-    kind: 'snack',
-    title: 'Snack in the break',
-    advice: 'enough for a snack, too short for a meal',
-    ruleName: 'breakSnack',
-    menuNames: ['break'],
-  },
-  {
-    minGapMin: MIN_BREAK_MIN,
-    offsetMin: 5,
-    kind: 'snack',
-    title: 'Quick refuel',
-    advice: 'just sips and a few bites',
-    ruleName: 'quickBreak',
-    menuNames: ['changeover', 'topUp'],
-  },
-];
-
-function buildLightFuel(
-  { profile }: DayContext,
-  ruleName: CarbohydrateRuleName,
-  menuNames: MenuName[],
-): FuelTarget {
-  const carbohydrateG = computeCarbohydrate(ruleName, profile.weightKg);
-  return { carbohydrateG, proteinG: 0, menuNames, isBeforePlay: true };
-}
-
-function computeAfterPlayDrink({ profile, mealDrinkMl }: DayContext, block: PlayBlock): number {
-  const hours = (block.endMinute - block.startMinute) / 60;
-  const volumeMl = roundToMultiple(AFTER_PLAY_ML_PER_KG_HOUR * profile.weightKg * hours, 50);
-  return clampValue(volumeMl, mealDrinkMl, MAX_SINGLE_DRINK_ML);
-}
-
-function buildTopUp(context: DayContext, index: number, mealMinute: number): StepDraft {
-  const block = context.blocks[index];
-  const leadMin = block.startMinute - mealMinute > DEFAULT_MEAL_LEAD_MIN ? 60 : 30;
-  return {
-    key: `topUp${index}`,
-    kind: 'snack',
-    title: 'Top-up',
-    minute: block.startMinute - leadMin,
-    block,
-    isPacked: true,
-    fluidMl: roundToMultiple(context.mealDrinkMl / 2, 50),
-    fuel: buildLightFuel(context, 'snack', ['topUp']),
-  };
-}
 
 /** Prefers a usual mealtime two to four hours ahead. An early start shortens the lead, not sleep. */
 function findFirstMealMinute(startMinute: number): number {
@@ -221,36 +143,6 @@ function buildRecovery(context: DayContext, index: number, hasDinner: boolean): 
       isBeforePlay: false,
     },
   };
-}
-
-function buildBreakSteps(context: DayContext, index: number): StepDraft[] {
-  const [block, nextBlock] = context.blocks.slice(index);
-  const gapMin = nextBlock.startMinute - block.endMinute;
-  const tier = BREAK_TIERS.find(({ minGapMin }) => gapMin >= minGapMin);
-  if (!tier) {
-    return [];
-  }
-  const minute = block.endMinute + tier.offsetMin;
-  const step: StepDraft = {
-    key: `break${index}`,
-    kind: tier.kind,
-    title: tier.title,
-    minute,
-    block,
-    isPacked: true,
-    fluidMl: computeAfterPlayDrink(context, block),
-    note:
-      block.isTimed && nextBlock.isTimed
-        ? `The break is ${formatDuration(gapMin)}: ${tier.advice}.`
-        : 'Sized for a break of 1 to 2 hours. With start times, it fits the real break.',
-    fuel: {
-      ...buildLightFuel(context, tier.ruleName, tier.menuNames),
-      prefersSalt: context.day.isHotDay,
-    },
-  };
-  return tier.kind === 'meal'
-    ? [{ ...step, mealSlot: findMealSlot(minute) }, buildTopUp(context, index + 1, minute)]
-    : [step];
 }
 
 /** Builds the food and drink before, during, between and after the day's blocks. */
