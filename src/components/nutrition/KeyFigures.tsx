@@ -74,7 +74,7 @@ export function KeyFigures({ plan }: { plan: NutritionPlan }): ReactNode {
         kind="drink"
         label="During play"
         value={fluidRate.label}
-        detail={`${formatChangeoverDrink(plan, dayType === 'matchday')}, or ${formatBottles(fluidRate.mlPerHour, profile.bottleMl)} an hour`}
+        detail={`${formatChangeoverDrink(plan, dayType === 'matchday')}\nAbout ${formatBottles(fluidRate.mlPerHour, profile.bottleMl)} an hour`}
         reason={fluidRate.reasons.join(' ')}
       />
       <Figure

@@ -20,7 +20,7 @@ export function SweatTestFields({
       <Banner
         tone="water"
         icon="drop"
-        message="With an adult, step on the same scale before and after play, in dry clothes. The difference is just water. We keep only the sweat rate, never the two weights."
+        message="With an adult, note your weight before and after play, in dry clothes. The difference is just water. We keep only the sweat rate, never the two weights."
       />
       <FormField control={control} name="unit">
         {field => <WeightUnitField {...field} />}

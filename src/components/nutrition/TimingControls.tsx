@@ -48,7 +48,9 @@ export function TimingControls(props: Props): ReactNode {
 
   const renderAction = (label: string, { block, change }: TimingAction): ReactNode => {
     const detail =
-      change.kind === 'start' ? `${block.label} to ${formatMinute(change.minute)}` : block.label;
+      change.kind === 'start'
+        ? `${block.label} to ${formatMinute(change.minute)}`
+        : `${block.label} is over`;
     return (
       <Touchable
         aria-label={`${label}: ${detail}`}

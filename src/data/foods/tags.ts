@@ -89,5 +89,5 @@ export const PERISHABLE_FOOD_IDS: FoodId[] = [
 /** A dish with one of these is a swap before it is a first suggestion. */
 export const SECOND_CHOICE_FOOD_IDS: FoodId[] = ['sportsDrink', 'dates', 'cottageCheese'];
 
-/** Second choices for a player who eats meat. */
+/** Second choices for a player who eats meat, and in a vegetarian's bag. */
 export const PLANT_PROTEIN_FOOD_IDS: FoodId[] = [...PULSES, 'tofu', 'edamame', 'quinoa', 'seeds'];

@@ -7,7 +7,7 @@ import {
 import { toEpochDay } from '../common/dates';
 import { computeSum } from '../common/statistics';
 import { FOODS, getExcludedFoodIds, type MenuName, MENUS, sumNutrient } from './foods';
-import type { Dish, PlanDay, StepDraft } from './planTypes';
+import type { Dish, PlanDay, PlanStep, StepDraft } from './planTypes';
 import { type Ingredient, solvePortions } from './portions';
 import type { Exclusions } from './schemas';
 
@@ -24,6 +24,7 @@ const SALTY_SODIUM_MG_PER_G = 4;
 /** Penalties are in units of one repeated food. */
 const SECOND_CHOICE_PENALTY = 1.5;
 const UNSALTED_PENALTY = 10;
+const UNPACKED_PENALTY = 20;
 
 function resolveRecipe(recipe: Recipe, excludedIds: Set<FoodId>): Ingredient[] | null {
   const ingredients: Ingredient[] = [];
@@ -84,7 +85,7 @@ export function listDishOptions(step: StepDraft, exclusions: Exclusions): Dish[]
 function suggestDish(
   step: StepDraft,
   readMenu: MenuReader,
-  foodPenalties: Map<FoodId, number>,
+  getFoodPenalty: (foodId: FoodId) => number,
   rotation: number,
 ): Dish | null {
   const minSodiumMg = step.fuel?.prefersSalt ? SALTY_SODIUM_MG_PER_G * step.fuel.carbohydrateG : 0;
@@ -92,7 +93,7 @@ function suggestDish(
     const dishes = readMenu(menuName).flatMap(candidate => solveDish(candidate, step) ?? []);
     const penalties = dishes.map(
       ({ servings }) =>
-        computeSum(servings.map(({ food }) => foodPenalties.get(food.id) ?? 0)) +
+        computeSum(servings.map(({ food }) => getFoodPenalty(food.id))) +
         (sumNutrient(servings, 'sodiumMg') < minSodiumMg ? UNSALTED_PENALTY : 0),
     );
     const minPenalty = Math.min(...penalties);
@@ -104,37 +105,61 @@ function suggestDish(
   return null;
 }
 
-function buildInitialPenalties({ diet }: Exclusions): Map<FoodId, number> {
-  const isMeatFree = diet === 'vegetarian' || diet === 'vegan';
-  const foodIds = [...SECOND_CHOICE_FOOD_IDS, ...(isMeatFree ? [] : PLANT_PROTEIN_FOOD_IDS)];
-  return new Map(foodIds.map(id => [id, SECOND_CHOICE_PENALTY]));
+function isSecondChoice(foodId: FoodId, { isPacked }: StepDraft, { diet }: Exclusions): boolean {
+  const prefersPlantProtein = diet === 'vegan' || (diet === 'vegetarian' && !isPacked);
+  return (
+    SECOND_CHOICE_FOOD_IDS.includes(foodId) ||
+    (!prefersPlantProtein && PLANT_PROTEIN_FOOD_IDS.includes(foodId))
+  );
+}
+
+/**
+ * Dinner goes first, so that it equals "the evening before" in the next day's plan. Packed food goes
+ * next, so that the meals at home do not affect it.
+ */
+function getSelectionRank({ mealSlot, isPacked }: StepDraft): number {
+  if (mealSlot === 'dinner') {
+    return 0;
+  }
+  return isPacked ? 1 : 2;
+}
+
+function listFoodIds(dish: Dish | null): FoodId[] {
+  return dish?.servings.map(({ food }) => food.id) ?? [];
 }
 
 /**
  * Returns the dish of each step by its key. The result depends only on the arguments, so every
- * phone shows the same plan. A swap changes no other step, because that food may be packed.
+ * phone shows the same plan. Because the bag may be packed, a swap changes no other step, and a
+ * step keeps its dish from `originalSteps` or else prefers the foods that were packed for those.
  */
 export function selectDishes(
   steps: StepDraft[],
   day: PlanDay,
   exclusions: Exclusions,
+  originalSteps: PlanStep[],
 ): Map<string, Dish | null> {
   const readMenu = createMenuReader(exclusions);
   const rotation = Math.abs(toEpochDay(day.date));
-  const foodPenalties = buildInitialPenalties(exclusions);
-  // Dinner goes first, so that it equals "the evening before" in the next day's plan. Packed food
-  // goes next, so that a meal at home that a delay adds or removes does not change the bag.
-  const getRank = ({ mealSlot, isPacked }: StepDraft): number =>
-    mealSlot === 'dinner' ? 0 : isPacked ? 1 : 2;
+  const packedFoodIds = new Set(
+    originalSteps.flatMap(({ isPacked, dish }) => (isPacked ? listFoodIds(dish) : [])),
+  );
+  const useCounts = new Map<FoodId, number>();
   const dishes = new Map<string, Dish | null>();
-  for (const step of [...steps].sort((left, right) => getRank(left) - getRank(right))) {
-    const suggestion = suggestDish(step, readMenu, foodPenalties, rotation);
-    suggestion?.servings.forEach(({ food }) =>
-      foodPenalties.set(food.id, (foodPenalties.get(food.id) ?? 0) + 1),
-    );
-    const swappedName = day.dishNamesByStepKey[step.key];
-    const [swappedDish] = swappedName ? listFittingDishes(step, readMenu, swappedName) : [];
-    dishes.set(step.key, swappedDish ?? suggestion);
+  for (const step of [...steps].sort(
+    (left, right) => getSelectionRank(left) - getSelectionRank(right),
+  )) {
+    const findDish = (name?: string): Dish | undefined =>
+      name ? listFittingDishes(step, readMenu, name).at(0) : undefined;
+    const getFoodPenalty = (id: FoodId): number =>
+      (useCounts.get(id) ?? 0) +
+      (isSecondChoice(id, step, exclusions) ? SECOND_CHOICE_PENALTY : 0) +
+      (step.isPacked && packedFoodIds.size > 0 && !packedFoodIds.has(id) ? UNPACKED_PENALTY : 0);
+    const suggestion =
+      findDish(originalSteps.find(({ key }) => key === step.key)?.dish?.name) ??
+      suggestDish(step, readMenu, getFoodPenalty, rotation);
+    listFoodIds(suggestion).forEach(id => useCounts.set(id, (useCounts.get(id) ?? 0) + 1));
+    dishes.set(step.key, findDish(day.dishNamesByStepKey[step.key]) ?? suggestion);
   }
   return dishes;
 }

@@ -5,7 +5,7 @@ import { selectDishes } from './dishes';
 import { buildExtraSteps } from './extraSteps';
 import { applyHourlyLimit, computeFluidRate, getAgeBand } from './fluid';
 import { computeCarbohydrate, RECOVERY_PROTEIN_G } from './fuel';
-import { buildMealSteps, MEAL_WINDOWS } from './mealSteps';
+import { buildMealSteps } from './mealSteps';
 import { formatMinute } from './minutes';
 import type {
   DayContext,
@@ -24,6 +24,7 @@ interface DayDraft extends DayContext {
 }
 
 const DRINK_TARGET_INCREMENT_ML = 50;
+const MEAL_TIME_LABELS = { breakfast: 'Morning', lunch: 'Midday', dinner: 'Evening' };
 
 export function buildEmptyDay(date: DateKey): PlanDay {
   return { date, sessions: [], isHotDay: false, isHydrationLow: false, dishNamesByStepKey: {} };
@@ -47,15 +48,11 @@ function buildDayDraft(
 }
 
 function formatRelativeTime({ kind, minute, block, mealSlot }: StepDraft): string {
+  if (kind === 'salt') {
+    return 'All day';
+  }
   if (!block) {
-    const { lunch, dinner } = MEAL_WINDOWS;
-    if (mealSlot === 'lunch') {
-      return 'Midday';
-    }
-    if (minute < lunch.earliestMinute) {
-      return 'Morning';
-    }
-    return minute < dinner.earliestMinute ? 'Afternoon' : 'Evening';
+    return mealSlot ? MEAL_TIME_LABELS[mealSlot] : 'Between meals';
   }
   if (kind === 'play') {
     return 'During play';
@@ -68,8 +65,12 @@ function formatRelativeTime({ kind, minute, block, mealSlot }: StepDraft): strin
     : `${formatDuration(minute - block.endMinute)} after`;
 }
 
-function completeSteps({ profile, day, blocks }: DayContext, steps: StepDraft[]): PlanStep[] {
-  const dishes = profile.exclusions && selectDishes(steps, day, profile.exclusions);
+function completeSteps(
+  { profile, day, blocks }: DayContext,
+  steps: StepDraft[],
+  originalSteps: PlanStep[] = [],
+): PlanStep[] {
+  const dishes = profile.exclusions && selectDishes(steps, day, profile.exclusions, originalSteps);
   const isDayTimed = blocks.every(({ isTimed }) => isTimed);
   return steps.map(step => {
     const time = (step.block?.isTimed ?? isDayTimed) ? formatMinute(step.minute) : null;
@@ -100,14 +101,22 @@ function buildEveningBefore(
     minute: step.minute - MINUTES_PER_DAY,
     block: undefined,
     isPacked: false,
-    ...(!(blocks[0].isTimed && step.time) && { time: null, timeLabel: 'Evening' }),
+    ...(!(blocks[0].isTimed && step.time) && {
+      title: 'Dinner',
+      time: null,
+      timeLabel: 'Evening before',
+    }),
   }));
 }
 
 export function buildNutritionPlan(input: PlanInput): NutritionPlan {
-  const { profile, day, isMatchTomorrow } = input;
+  const { profile, day, originalSessions, isMatchTomorrow } = input;
   const dayType = getDayType(day.sessions);
   const draft = buildDayDraft(profile, day, isMatchTomorrow);
+  const originalDraft =
+    originalSessions &&
+    buildDayDraft(profile, { ...day, sessions: originalSessions }, isMatchTomorrow);
+  const originalSteps = originalDraft && completeSteps(originalDraft, originalDraft.steps);
   const totalFluidMl = computeSum(draft.steps.map(({ fluidMl }) => fluidMl));
   return {
     profile,
@@ -121,7 +130,7 @@ export function buildNutritionPlan(input: PlanInput): NutritionPlan {
     blocks: draft.blocks,
     steps: [
       ...(dayType === 'matchday' ? buildEveningBefore(input, draft) : []),
-      ...completeSteps(draft, draft.steps),
+      ...completeSteps(draft, draft.steps, originalSteps),
     ],
   };
 }

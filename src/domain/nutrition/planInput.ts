@@ -157,10 +157,27 @@ function buildPlanDay(
   };
 }
 
+/** Returns undefined while the day still runs as planned. A picked start time is part of the plan. */
+function listOriginalSessions(sources: PlanSources, date: DateKey): PlanSession[] | undefined {
+  const { schedule } = sources;
+  const sessions = schedule.sessions.filter(session => session.date !== date || !session.sourceId);
+  const adjustments = sources.adjustments.filter(
+    ({ adjustment, date: adjustedDate }) =>
+      adjustedDate !== date ||
+      !isTimingChange(adjustment) ||
+      (adjustment.kind === 'start' && adjustment.shiftMin === 0),
+  );
+  return sessions.length < schedule.sessions.length ||
+    adjustments.length < sources.adjustments.length
+    ? buildPlanDay({ ...sources, schedule: { ...schedule, sessions }, adjustments }, date).sessions
+    : undefined;
+}
+
 export function buildPlanInput(sources: PlanSources, date: DateKey): PlanInput {
   return {
     profile: sources.profile,
     day: buildPlanDay(sources, date),
+    originalSessions: listOriginalSessions(sources, date),
     previousDay: buildPlanDay(sources, shiftDate(date, -1)),
     isMatchTomorrow: getDayType(buildPlanDay(sources, shiftDate(date, 1)).sessions) === 'matchday',
   };

@@ -41,6 +41,8 @@ export interface PlanInput {
   profile: NutritionProfile;
   day: PlanDay;
   previousDay: PlanDay;
+  /** The sessions of `day` before any delay, finish or log changed them, if one did. */
+  originalSessions?: PlanSession[];
   isMatchTomorrow: boolean;
 }
 

@@ -110,7 +110,7 @@ function buildPlay({ profile, day, blocks, fluidRate }: DayContext, index: numbe
     isPacked: true,
     fluidMl: Math.floor((fluidRate.mlPerHour * durationMin) / 60),
     ...(needsFuel && {
-      note: 'Play lasts over an hour, so add a little fuel at each break.',
+      note: 'Long play needs a bite at each break.',
       fuel: {
         carbohydrateG,
         proteinG: 0,

@@ -110,6 +110,15 @@ describe('timing', () => {
     expect(listPackedDishes(plan)).toEqual(listPackedDishes(getPlan({ sessions })));
   });
 
+  test.each(['10:20', '10:50', '11:10'])('finishing at %s keeps the packed dishes', now => {
+    const listDishNames = ({ steps }) =>
+      steps.filter(({ isPacked, key }) => isPacked && key !== 'play0').map(({ dish }) => dish.name);
+    const { change } = findFinishAction(blocks, toMinute(now));
+    expect(listDishNames(getPlan({ sessions, changes: [change] }))).toEqual(
+      listDishNames(getPlan({ sessions })),
+    );
+  });
+
   test('the same delay from two phones counts once', () => {
     expect(listPlayTimes(getPlan({ sessions, changes: [delay, delay] }))).toEqual([
       '09:30',
