@@ -67,7 +67,7 @@ export const LUNCH_MENU: Menu = {
   'Baked potato with beans': { potato: [0.5, 2], bakedBeans: [0.5, 1], cheddar: [0, 2] },
   'Pitta with hummus': {
     pitta: [1, 2],
-    hummus: [3, 6],
+    hummus: [3, 5],
     carrot: [0.5, 1],
     yogurt: [0, 1],
     milk: [0, 1],
@@ -81,7 +81,8 @@ export const LUNCH_MENU: Menu = {
   },
 };
 
-export const DINNER_MENU: Menu = {
+/** The dinners with the least fibre, which suit the evening before a match. */
+export const STARCHY_DINNER_MENU: Menu = {
   'Chicken and tomato pasta': {
     pasta: [0.75, 3],
     tomatoSauce: [0.25, 0.75],
@@ -104,6 +105,16 @@ export const DINNER_MENU: Menu = {
     corn: [0, 1],
     apple: [0, 1],
   },
+  'Tofu noodle stir-fry': {
+    noodles: [0.75, 3],
+    tofu: [0.25, 0.5],
+    broccoli: [0.5, 1],
+    orange: [0, 1],
+  },
+};
+
+export const DINNER_MENU: Menu = {
+  ...STARCHY_DINNER_MENU,
   'Burger with sweet potato': { beef: [1, 1], sweetPotato: [0.5, 2], corn: [1, 1], grapes: [0, 1] },
   'Chicken with brown rice': {
     brownRice: [0.75, 2.5],
@@ -116,12 +127,6 @@ export const DINNER_MENU: Menu = {
     blackBeans: [0.5, 1.25],
     avocado: [0.25, 0.5],
     corn: [0, 1],
-  },
-  'Tofu noodle stir-fry': {
-    noodles: [0.75, 3],
-    tofu: [0.25, 0.5],
-    broccoli: [0.5, 1],
-    orange: [0, 1],
   },
   'Lentil bolognese': { pasta: [0.5, 2.5], lentils: [0.5, 1], tomatoSauce: [0.25, 0.75] },
   'Bean and quinoa bowl': { quinoa: [0.25, 2], blackBeans: [0.5, 1.25], broccoli: [0.5, 1] },

@@ -20,7 +20,7 @@ export const TOP_UP_MENU: Menu = {
   Pretzels: { pretzels: [3, 8] },
   'Apple sauce': { appleSauce: [0.5, 1], crackers: [0, 5] },
   Raisins: { raisins: [2, 5] },
-  Watermelon: { watermelon: [1, 3] },
+  Watermelon: { watermelon: [1, 2] },
 };
 
 export const CHANGEOVER_MENU: Menu = {

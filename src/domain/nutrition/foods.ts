@@ -4,6 +4,7 @@ import {
   LIGHT_MEAL_MENU,
   LUNCH_MENU,
   PLAIN_BREAKFAST_MENU,
+  STARCHY_DINNER_MENU,
 } from '../../data/foods/homeMenus';
 import { FOOD_ROWS, type FoodId, type FoodUnit } from '../../data/foods/nutrients';
 import {
@@ -30,6 +31,7 @@ export const MENUS = {
   plainBreakfast: PLAIN_BREAKFAST_MENU,
   lunch: LUNCH_MENU,
   dinner: DINNER_MENU,
+  starchyDinner: STARCHY_DINNER_MENU,
   lightMeal: LIGHT_MEAL_MENU,
   packedMeal: PACKED_MEAL_MENU,
   plainMeal: PLAIN_MEAL_MENU,

@@ -84,6 +84,9 @@ function buildMeal(
 ): StepDraft {
   const isLight = isBeforePlay(minute, blocks);
   const isEveningBefore = mealSlot === 'dinner' && isMatchTomorrow;
+  const menuNames: MenuName[] = isEveningBefore
+    ? ['starchyDinner', 'dinner']
+    : MEAL_MENUS[mealSlot];
   const usualRuleName = blocks.length > 0 ? 'activeDayMeal' : 'restDayMeal';
   return {
     key: mealSlot,
@@ -99,7 +102,7 @@ function buildMeal(
         profile.weightKg,
       ),
       proteinG: isLight ? 0 : computeMealProtein(mealSlot, profile.weightKg),
-      menuNames: isLight ? getLightMenus(mealSlot) : MEAL_MENUS[mealSlot],
+      menuNames: isLight ? getLightMenus(mealSlot) : menuNames,
       isBeforePlay: isLight,
     },
   };

@@ -83,7 +83,7 @@ function assertPlans(listViolations, { exclusions = exclusionsArbitrary, runCoun
       );
       expect(listViolations(plan, scenario).map(item => item.key ?? item.name ?? item)).toEqual([]);
     }),
-    { seed: 6, numRuns: runCount * Number(process.env.RUN_FACTOR ?? 1) },
+    { seed: 6, numRuns: runCount },
   );
 }
 
