@@ -3,10 +3,12 @@ import { getTestClipPath } from '../dev/clips/clipPaths';
 import { createTestAcademy } from '../dev/testing/academy';
 import { createTestAccount } from '../dev/testing/accounts';
 import { readStoredObject, storeReadyVideo } from '../dev/testing/videos';
+import { waitUntil } from '../dev/testing/waitUntil';
 import { getDocumentRef, readRecords } from '../functions/src/core/firebase';
 import { buildInitialAccess } from '../src/domain/players/access';
 import { playerSummariesCollection } from '../src/domain/players/summary';
 import { videosCollection } from '../src/domain/video/schemas';
+import { signOut } from './support/account';
 import { findText, openTab, selectOption, setDevSetting, tapButton } from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/fixtures';
@@ -22,7 +24,9 @@ const listVideos = owner =>
   readRecords(videosCollection, videos => videos.where('ownerId', '==', owner.id));
 
 function expectRows(page, patterns) {
-  return expect.poll(() => listVideoRowTexts(page)).toEqual(patterns.map(pattern => expect.stringMatching(pattern)));
+  return expect
+    .poll(() => listVideoRowTexts(page))
+    .toEqual(patterns.map(pattern => expect.stringMatching(pattern)));
 }
 
 async function recordClip(page, buttonLabel) {
@@ -114,6 +118,7 @@ test('a clip filmed offline opens at once, and its upload survives a cancel, a r
   await openVideo(page, 'Backhand');
   await tapButton(page, 'Video options');
   await checkScreen(page, 'video-options');
+  await tapButton(page, 'Close');
   await tapButton(page, 'Delete');
   await tapButton(page, 'Delete video');
   await expect(findText(page, 'Record your first stroke')).toBeVisible();
@@ -150,7 +155,7 @@ test('a coach films a group across a restart, corrects a name, and loses a playe
   await expectRows(page, [
     new RegExp(`${third.displayName}Serve.*No feedback yet`),
     new RegExp(`${first.displayName}Serve.*No feedback yet`),
-    new RegExp(`${third.displayName}Footwork.*2 comments`),
+    new RegExp(`${third.displayName}Footwork.*2 coach comments`),
   ]);
   await checkScreen(page, 'video-list-coach');
   await selectOption(page, 'Serve');
@@ -161,18 +166,46 @@ test('a coach films a group across a restart, corrects a name, and loses a playe
   await getDocumentRef(playerSummariesCollection, third.id).update(buildInitialAccess(third.id));
   await expectRows(page, [new RegExp(first.displayName)]);
   await expect.poll(() => listDeviceFileTypes(page)).toEqual(['jpg', 'mp4']);
+  await openTab(page, 'Profile');
+  await signOut(page);
+  await expect.poll(() => listDeviceFileTypes(page)).toEqual([]);
 
   const playerPage = await openApp(third);
   await openTab(playerPage, 'Video');
-  await expectRows(playerPage, [/New clip/, /New feedback/]);
+  await expectRows(playerPage, [/New clip/, /New2 coach comments/]);
   await expect(playerPage.getByTestId('thumbnail')).toHaveCount(1);
-  await openVideo(playerPage, 'New feedback');
+  await openVideo(playerPage, 'Footwork');
   await tapButton(playerPage, 'Video options');
   await tapButton(playerPage, 'Share clip');
   await expect(playerPage.getByLabel('Share sheet')).toContainText(/footwork-[\d-]+\.mp4/);
   await setDevSetting(playerPage, 'network', 'offline');
   await restartOnVideoTab(playerPage);
   await expect(playerPage.getByTestId('thumbnail')).toHaveCount(1);
-  await openVideo(playerPage, /^Footwork Today 2 comments/);
+  await openVideo(playerPage, /^Footwork Today 2 coach comments/);
   await expect(playerPage.locator('video')).toHaveJSProperty('readyState', 4);
+});
+
+test('an expired playback URL is renewed without an error on screen', async ({ openApp }) => {
+  const player = await createTestAccount('player');
+  await storeReadyVideo({ playerId: player.id });
+  const page = await openApp(player, { devSettings: { mediaLinks: 'expiring' } });
+  const statuses = [];
+  page.on('response', response => {
+    if (response.request().resourceType() === 'media') {
+      statuses.push(response.status());
+    }
+  });
+  // Chromium buffers a small clip whole, so the player's first request is held until its URL expires.
+  await page.route(/\/media\/clips\//, async (route, request) => {
+    if (request.resourceType() === 'media' && statuses.length === 0) {
+      await setDevSetting(page, 'mediaLinks', 'normal');
+      await waitUntil(async () => expect((await fetch(request.url())).status).toBe(403));
+    }
+    await route.continue();
+  });
+  await openTab(page, 'Video');
+  await openVideo(page, 'Serve');
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+  expect(statuses).toEqual([403, 206]);
+  await expect(page.getByRole('button', { name: 'Try again' })).toHaveCount(0);
 });

@@ -16,7 +16,7 @@ const MORE_ICON = {
 };
 const DOWNLOAD_ICON = { path: 'M12 4v11M7.5 10.5 12 15l4.5-4.5M5 19.5h14' };
 
-function VideoOptions({ video, onDelete }: { video: Video; onDelete(): void }): ReactNode {
+function VideoOptions({ video }: { video: Video }): ReactNode {
   const { userId } = useAccount();
   const actions = useVideoActions();
   const isStored = useLocalClip(video.id) !== undefined;
@@ -51,24 +51,30 @@ function VideoOptions({ video, onDelete }: { video: Video; onDelete(): void }): 
         isDisabled={sharing.isPending || isStored || !isUploaded}
         onPress={() => download.runAction(video)}
       />
-      {canDeleteVideo(video, userId) && (
-        <Button variant="destructive" icon="trash" label="Delete" onPress={onDelete} />
-      )}
     </>
   );
 }
 
-/** The header control of a screen about one video. It closes that screen after a deletion. */
+/** The header controls of a screen about one video. A deletion closes that screen. */
 export function VideoActions({ video }: { video: Video }): ReactNode {
+  const { userId } = useAccount();
   const navigation = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'options' | 'deletion' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
+      {canDeleteVideo(video, userId) && (
+        <IconButton
+          icon="trash"
+          color="textSecondary"
+          label="Delete"
+          onPress={() => setOpenSheet('deletion')}
+        />
+      )}
       <IconButton icon={MORE_ICON} label="Video options" onPress={() => setOpenSheet('options')} />
       {openSheet === 'options' && (
         <Sheet title="Video options" onClose={closeSheet}>
-          <VideoOptions video={video} onDelete={() => setOpenSheet('deletion')} />
+          <VideoOptions video={video} />
         </Sheet>
       )}
       {openSheet === 'deletion' && (

@@ -10,8 +10,8 @@ import { UploadCard } from './UploadCard';
 import { videoCardStyles, VideoSummary } from './VideoSummary';
 
 const ACTIVITY_LABELS: Record<VideoActivity, string> = {
-  feedback: 'New feedback',
-  reply: 'New message',
+  feedback: 'New',
+  reply: 'Reply',
   clip: 'New clip',
 };
 
@@ -39,7 +39,7 @@ export function VideoCard({ video, playerName }: Props): ReactNode {
             <Icon icon="chat" size={16} color={color} />
             <AppText variant="caption" color={color}>
               {video.feedbackCount > 0
-                ? formatCount(video.feedbackCount, 'comment')
+                ? formatCount(video.feedbackCount, 'coach comment')
                 : 'No feedback yet'}
             </AppText>
           </Row>

@@ -6,8 +6,6 @@ import { Chip, Row } from '../ui';
 import { PlayerPickerSheet } from './PlayerPickerSheet';
 import { STROKE_OPTIONS } from './StrokeField';
 
-const STROKE_FILTER_OPTIONS = [{ value: null, label: 'All strokes' }, ...STROKE_OPTIONS];
-
 interface Props {
   filter: VideoFilter;
   hasPlayerFilter: boolean;
@@ -23,6 +21,7 @@ export function VideoFilterBar({
   onChange,
 }: Props): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const allStrokesOption = { value: null, label: hasPlayerFilter ? 'All strokes' : 'All' };
   const playerChip = playerName ? (
     <Chip
       isSelected
@@ -40,7 +39,7 @@ export function VideoFilterBar({
         <Row style={styles.chips}>
           {hasPlayerFilter && playerChip}
           <Row role="radiogroup" aria-label="Stroke filter">
-            {STROKE_FILTER_OPTIONS.map(({ value, label }) => (
+            {[allStrokesOption, ...STROKE_OPTIONS].map(({ value, label }) => (
               <Chip
                 key={label}
                 role="radio"

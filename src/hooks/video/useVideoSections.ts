@@ -29,7 +29,10 @@ export interface VideoSections {
   loadMore(): void;
 }
 
-/** Filters the first page of `baseSelection` until the server answers, so a filter also works offline. */
+/**
+ * Filters the first page of `baseSelection` on the device, so a filter answers at once and offline.
+ * The server is asked only if that page is not the whole list.
+ */
 function useFilteredVideos(
   baseSelection: VideoSelection,
   filter: VideoFilter,
@@ -37,13 +40,13 @@ function useFilteredVideos(
 ): PagedRecordsResult<Video> {
   const { playerId, strokeType } = filter;
   const base = usePagedRecords(buildVideosQuery(baseSelection), pageSize);
-  const filtered = usePagedRecords(
-    buildVideosQuery({ ...baseSelection, strokeType, ...(playerId !== null && { playerId }) }),
+  const selection = { ...baseSelection, strokeType, ...(playerId !== null && { playerId }) };
+  const result = usePagedRecords(
+    buildVideosQuery(base.hasMore ? selection : baseSelection),
     pageSize,
   );
-  return filtered.status === 'ready'
-    ? filtered
-    : { ...filtered, records: base.records.filter(video => matchesFilter(video, filter)) };
+  const { records } = result.status === 'ready' ? result : base;
+  return { ...result, records: records.filter(video => matchesFilter(video, filter)) };
 }
 
 export function useStaffVideoSections(filter: VideoFilter): VideoSections {
