@@ -25,7 +25,7 @@ import { TimelineBar } from './TimelineBar';
 import { ToolbarButton } from './ToolbarButton';
 import { TransportBar } from './TransportBar';
 
-const STAGE_FRACTIONS = { wideClip: 0.47, tallClip: 0.56 };
+const STAGE_FRACTIONS = { wideClip: 0.5, tallClip: 0.56 };
 
 interface Props {
   video: Video;
@@ -63,8 +63,6 @@ export function AnalysisWorkspace({ video, playableClip, threads }: Props): Reac
   }, [video.strokeType, markers.records, realTimeScale, clip]);
   const activeThreads = usePausedFrameValue(playback, threadsByFrame);
   const activeMarkers = usePausedFrameValue(playback, phases.markersByFrame);
-  // A reply or an edit stays on its thread's frame.
-  const canChangeFrame = !draft || draft.target.kind === 'new';
 
   const stage = (
     <>
@@ -81,7 +79,7 @@ export function AnalysisWorkspace({ video, playableClip, threads }: Props): Reac
         </Row>
         <FrameReadout playback={playback} realTimeScale={realTimeScale} />
       </ClipStage>
-      {canChangeFrame && (
+      {!draft && (
         <TimelineBar
           playback={playback}
           commentTimesMs={[...threadsByFrame.keys()].map(index => clip.frameTimesMs[index])}
@@ -94,7 +92,8 @@ export function AnalysisWorkspace({ video, playableClip, threads }: Props): Reac
   if (draft) {
     return (
       <PlayerLayout stage={stage}>
-        {canChangeFrame && <FrameStepper playback={playback} />}
+        {/* A reply or an edit stays on its thread's frame. */}
+        {draft.target.kind === 'new' && <FrameStepper playback={playback} />}
         <CommentComposer video={video} playback={playback} draft={draft} onClose={closeDraft} />
       </PlayerLayout>
     );

@@ -17,7 +17,7 @@ interface Props {
 
 /** Mount it with the uri as its key. */
 export function ClipVideo({ playableClip, playback, onFailure }: Props): ReactNode {
-  const { uri, player, renewUri } = playableClip;
+  const { uri, clip, player, renewUri } = playableClip;
   const trackIndex = playback.players.indexOf(player);
   const isPlaying = usePlaybackState(playback, state => state.isPlaying);
   const speed = usePlaybackState(playback, state => state.speed);
@@ -54,10 +54,8 @@ export function ClipVideo({ playableClip, playback, onFailure }: Props): ReactNo
       onEnd={playback.handleEnd}
       onError={async ({ error }) => {
         player.setIsLoaded(false);
-        if (isDecoderError(error)) {
-          reportFailure('codec');
-        } else if (!(await renewUri())) {
-          reportFailure('source');
+        if (!(await renewUri())) {
+          reportFailure(isDecoderError(error, clip.codec) ? 'codec' : 'source');
         }
       }}
     />

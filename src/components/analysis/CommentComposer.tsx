@@ -79,7 +79,8 @@ export function CommentComposer({ video, playback, draft, onClose }: Props): Rea
           />
           <Button
             isFlexible
-            label={`Save ${label.toLowerCase()}`}
+            label="Save"
+            accessibilityLabel={`Save ${label.toLowerCase()}`}
             isPending={save.isPending}
             onPress={save.runAction}
           />

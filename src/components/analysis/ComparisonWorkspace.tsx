@@ -191,6 +191,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginTop: 'auto',
   },
-  contactOffset: { position: 'absolute', top: spacing.sm, left: 0, right: 0 },
+  contactOffset: { position: 'absolute', bottom: spacing.xl, left: 0, right: 0 },
   prompt: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

@@ -10,7 +10,7 @@ import { useAccount } from '../../hooks/common/useAccount';
 import { useAction } from '../../hooks/common/useAction';
 import type { RecordsResult } from '../../hooks/common/useRecords';
 import { spacing } from '../../theme';
-import { AppText, Button, ErrorBanner, ListGroup, ListRow, Shimmer } from '../ui';
+import { Badge, Button, ErrorBanner, ListGroup, ListRow, Shimmer } from '../ui';
 
 interface Props {
   video: Video;
@@ -48,9 +48,7 @@ export function PhaseList({ video, playback, markers, rows, activeMarkers }: Pro
           onPress={() => runAction(() => clearPhase(marker))}
         />
       ) : (
-        <AppText variant="caption" color="textMuted">
-          This frame
-        </AppText>
+        <Badge label="This frame" />
       );
     }
     const verb = marker ? 'Move' : 'Mark';

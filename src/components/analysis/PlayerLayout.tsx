@@ -17,7 +17,9 @@ export function useIsLandscape(): boolean {
 /** Puts the controls under the stage, or beside it in landscape. Rotation remounts neither. */
 export function PlayerLayout({ stage, stageFraction, children }: Props): ReactNode {
   const isLandscape = useIsLandscape();
-  const portraitControls = stageFraction ? { flex: 1 / stageFraction - 1 } : styles.fittedControls;
+  const portraitControls = stageFraction
+    ? [styles.controlsWithPanel, { flex: 1 / stageFraction - 1 }]
+    : styles.fittedControls;
   return (
     <View style={[styles.container, isLandscape && styles.landscape]}>
       <View style={styles.stage}>{stage}</View>
@@ -29,7 +31,8 @@ export function PlayerLayout({ stage, stageFraction, children }: Props): ReactNo
 const styles = StyleSheet.create({
   container: { flex: 1 },
   landscape: { flexDirection: 'row' },
-  stage: { flex: 1, minHeight: '35%' },
-  fittedControls: { flexShrink: 1 },
+  stage: { flex: 1 },
+  controlsWithPanel: { minHeight: 290 },
+  fittedControls: { maxHeight: '60%' },
   sideControls: { width: 340, justifyContent: 'flex-end' },
 });

@@ -51,6 +51,7 @@ export function TransportBar({ playback }: { playback: Playback }): ReactNode {
           <AppText
             variant="captionStrong"
             color={loop ? 'water' : 'textSecondary'}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {loop ? activeLoopLabel : 'Loop from here'}

@@ -4,6 +4,10 @@ import type { ClipInfo } from '../../domain/clip/schemas';
 
 /** iOS sends no `onSeek` for a seek to the current position, and Android can merge two. */
 const SEEK_TIMEOUT_MS = 250;
+/** Seeks with less time between them form a burst. */
+const BURST_GAP_MS = 120;
+/** Players skip a seek to the same position. This offset stays inside the frame. */
+const REPEAT_OFFSET_SEC = 0.0001;
 
 type VideoHandle = Pick<VideoRef, 'seek' | 'pause' | 'resume' | 'getCurrentPosition'>;
 
@@ -31,10 +35,27 @@ export function createClipPlayer(clip: ClipInfo, platform: string): ClipPlayer {
   let isTargetSent = false;
   let isSending = false;
   let seekTimer: ReturnType<typeof setTimeout> | undefined;
+  let burstTimer: ReturnType<typeof setTimeout> | undefined;
+  let burstSeekCount = 0;
+
+  function resetBurst(): void {
+    clearTimeout(burstTimer);
+    burstSeekCount = 0;
+  }
+
+  /** A busy compositor can drop the last frame of a burst, and a paused player never sends it again. */
+  function finishBurst(): void {
+    if (burstSeekCount > 1 && isLoaded) {
+      handle?.seek(getSeekTimeSec(clip, targetIndex, platform) + REPEAT_OFFSET_SEC);
+    }
+    resetBurst();
+  }
 
   function sendSeek(): void {
     if (handle && isLoaded && !isTargetSent && seekTimer === undefined) {
       isTargetSent = true;
+      burstSeekCount += 1;
+      clearTimeout(burstTimer);
       seekTimer = setTimeout(finishSeek, SEEK_TIMEOUT_MS);
       isSending = true;
       handle.seek(getSeekTimeSec(clip, targetIndex, platform));
@@ -44,9 +65,10 @@ export function createClipPlayer(clip: ClipInfo, platform: string): ClipPlayer {
 
   function finishSeek(): void {
     // An `onSeek` from inside `seek` acknowledges the request; the frame has not changed yet.
-    if (!isSending) {
+    if (!isSending && seekTimer !== undefined) {
       clearTimeout(seekTimer);
       seekTimer = undefined;
+      burstTimer = setTimeout(finishBurst, BURST_GAP_MS);
       sendSeek();
     }
   }
@@ -73,6 +95,8 @@ export function createClipPlayer(clip: ClipInfo, platform: string): ClipPlayer {
       if (!handle || !isLoaded || seekTimer !== undefined) {
         return null;
       }
+      // Only a playing clip is read, and a repeated seek would rewind it.
+      resetBurst();
       const previousTargetIndex = targetIndex;
       // The native call rejects once its player is released.
       const positionSec = await handle.getCurrentPosition().catch(() => null);

@@ -28,5 +28,12 @@ test.each([
   [{ code: -11833 }, true],
   [{ code: -1009 }, false],
 ])('classifies the player error %j', (error, expected) => {
-  expect(isDecoderError(error)).toBe(expected);
+  expect(isDecoderError(error, 'hvc1.1')).toBe(expected);
+});
+
+test("a browser's unsupported source is a codec failure only for a codec that can be missing", () => {
+  expect(['hvc1.1', 'avc1.64'].map(codec => isDecoderError({ code: 4 }, codec))).toEqual([
+    true,
+    false,
+  ]);
 });

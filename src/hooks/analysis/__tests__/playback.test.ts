@@ -83,7 +83,7 @@ test('ten steps during one seek move ten frames, even if onSeek never arrives', 
   }
   jest.advanceTimersByTime(1000);
   expect([playback.getState().frameIndex, video.getDisplayedIndex()]).toEqual([10, 10]);
-  expect(video.seek).toHaveBeenCalledTimes(2);
+  expect(video.seek.mock.calls.map(([timeSec]) => Math.floor(timeSec * 30))).toEqual([1, 10, 10]);
 });
 
 test("a pause settles on the player's position, unless a step follows first", async () => {
