@@ -200,15 +200,21 @@ test('deletion needs a new sign-in and erases both of the phones', async ({ open
 
 test('an interrupted deletion finishes after a restart', async ({ openApp }) => {
   const parent = await createTestAccount('parent');
-  const page = await openApp(parent);
-  await openTab(page, 'Profile');
-  await page.route('**/api', route => route.abort());
+  const pages = await Promise.all([openApp(parent), openApp(parent)]);
+  for (const page of pages) {
+    await openTab(page, 'Profile');
+    await page.route('**/api', route => route.abort());
+  }
   await getDatabase().doc(`users/${parent.id}`).update({ isDeleting: true });
-  await expect(findText(page, 'Not finished yet')).toBeVisible();
-  await checkScreen(page, 'account-deletion-progress');
+  await Promise.all(pages.map(page => expect(findText(page, 'Not finished yet')).toBeVisible()));
+  await checkScreen(pages[0], 'account-deletion-progress');
 
-  await page.unrouteAll();
-  await page.reload();
-  await expect(findText(page, WELCOME_TEXT)).toBeVisible();
+  // The second phone restarts after the sign-in is deleted, as it would after a lost response.
+  for (const page of pages) {
+    await page.unrouteAll();
+    await page.reload();
+    await expect(findText(page, WELCOME_TEXT)).toBeVisible();
+    await expect.poll(() => dumpDeviceStorage(page)).not.toContain(parent.id);
+  }
   await expect(getAdminAuth().getUser(parent.id)).rejects.toThrow('no user record');
 });

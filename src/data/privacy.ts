@@ -33,7 +33,7 @@ export const STORED_PLAYER_DATA = {
 export const STORED_ADULT_DATA = {
   details: {
     title: 'Details and what you write',
-    text: 'Name, email, time zone, role, academy and family links, assistant chats, and feedback to players.',
+    text: 'Name, email, time zone, role, academy and family links, assistant chats, and feedback to players. A director sees the email of a coach who asks to join.',
   },
   assessments: {
     title: 'Parent assessments',
@@ -48,7 +48,7 @@ export const DATA_AUDIENCES = {
   },
   staff: {
     title: 'Coaches',
-    text: "The coaches of a player's groups and the academy's director. Leaving the academy ends this at once.",
+    text: "The coaches of a player's groups and the academy's director. After a player leaves, they keep only the group scores that they gave.",
   },
   author: {
     title: 'Only the writer',

@@ -67,7 +67,7 @@ export function ProfileEditorScreen(): ReactNode {
                 control={form.control}
                 name="weightKg"
                 label="Weight (optional)"
-                hint="Used only to size your food and drink plan."
+                hint="Sizes your food and drink plan. Your parents and coaches can see it."
                 unit="kg"
                 inputMode="decimal"
               />

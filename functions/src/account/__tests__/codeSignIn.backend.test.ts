@@ -11,6 +11,8 @@ import { closeTestClients, createTestClient } from '../../../../dev/testing/clie
 import { generateTestEmail, readLatestMessage } from '../../../../dev/testing/mail';
 import { signInWithCode, signInWithPassword, signUpWithPassword } from '../../../../src/db/auth';
 import { invokeCallable } from '../../../../src/db/callables';
+import { buildNoticeDismissal } from '../../../../src/db/emailVerifications';
+import { sendQueueItem } from '../../../../src/db/queueTransport';
 import { createProfileCallable } from '../../../../src/domain/account/profile';
 import {
   parseSignInUrl,
@@ -127,6 +129,10 @@ test("whoever registered another person's address loses access at once", async (
 
   await signInWithCode(client, { email, code: await requestCode(email) });
   expect((await readDocument(client, 'emailVerifications')).get('notice')).toBe('passwordCleared');
+  const { uid } = client.auth.currentUser;
+  await sendQueueItem(client, uid, { ...buildNoticeDismissal(uid), updatedAt: Date.now() });
+  expect((await readDocument(client, 'emailVerifications')).get('notice')).toBeNull();
+
   await expect(readDocument(registrant, 'users')).rejects.toMatchObject({
     code: 'permission-denied',
   });
