@@ -1,5 +1,6 @@
 import { test as baseTest, type BrowserContextOptions, expect, type Page } from '@playwright/test';
 import type { TestAccount } from '../../dev/testing/accounts';
+import { trackListenChannels } from './listenChannels';
 
 interface OpenAppOptions extends BrowserContextOptions {
   /** Initial values of the preview panel's switches, by setting name. */
@@ -18,6 +19,7 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
   openApp: async ({ browser, baseURL }, provideFixture) => {
     const pages: Page[] = [];
     const pageErrors: Error[] = [];
+    const channelCleanups: (() => Promise<void>)[] = [];
     await provideFixture(async (account, { devSettings = {}, time, ...contextOptions } = {}) => {
       const localStorage = Object.entries(devSettings).map(([name, value]) => ({
         name: `dev:${name}`,
@@ -29,6 +31,7 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
       });
       const page = await context.newPage();
       pages.push(page);
+      channelCleanups.push(trackListenChannels(page));
       page.on('pageerror', error => pageErrors.push(error));
       if (time !== undefined) {
         await page.clock.install({ time });
@@ -37,6 +40,7 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
       return page;
     });
     await Promise.all(pages.map(page => page.context().close()));
+    await Promise.all(channelCleanups.map(terminateChannels => terminateChannels()));
     expect(pageErrors).toEqual([]);
   },
 });
