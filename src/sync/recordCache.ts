@@ -1,47 +1,15 @@
 import { hashKey, type QueryClient } from '@tanstack/react-query';
-import type { FailureKind } from '../domain/common/errors';
 import type { WithId } from '../domain/common/records';
 import { overlayWrites, type QuerySpec } from '../domain/offline/query';
-import {
-  estimateByteCount,
-  getAccountKeyPrefix,
-  type KeyValueStorage,
-  listKeysWithPrefix,
-  MAX_ENTRY_BYTES,
-} from '../domain/offline/storage';
+import type { KeyValueStorage } from '../domain/offline/storage';
 import { type DocumentWrite, getUpdatedAt, type QueueItem } from '../domain/offline/writes';
+import { type CachedResult, createResultStorage, type RecordsKey } from './resultStorage';
 
-/** Increment when a record schema changes. Entries of another version are fetched again. */
-const CACHE_VERSION = 1;
-const MAX_STORED_RESULT_COUNT = 200;
-const PERSIST_DELAY_MS = 100;
+const MIN_PERSIST_DELAY_MS = 100;
+/** Serializing blocks the interface, so a long result that changes often is stored less often. */
+const PERSIST_DELAY_PER_RECORD_MS = 2;
 
-export type RecordsKey = readonly [
-  'records',
-  collectionName: string,
-  playerId: string | null,
-  cacheName: string,
-];
-type QuerySelection = Pick<
-  QuerySpec<unknown>,
-  'documentId' | 'filters' | 'orderBy' | 'isAcrossPlayers'
->;
-
-export interface CachedResult<Fields = unknown> {
-  selection: QuerySelection;
-  records: WithId<Fields>[];
-  /** When the server last confirmed `records`; null if it never has. */
-  syncedAt: number | null;
-  failure: FailureKind | null;
-}
-
-interface StoredResult {
-  version: number;
-  key: RecordsKey;
-  result: CachedResult;
-}
-
-/** Server results, held in React Query and mirrored to one storage entry each. */
+/** Server results, held in React Query and mirrored to device storage. */
 export interface RecordCache {
   getResult(key: RecordsKey): CachedResult | undefined;
   updateResult(spec: QuerySpec<unknown>, changes: Partial<CachedResult>): void;
@@ -57,15 +25,6 @@ export function getRecordsKey(spec: QuerySpec<unknown>): RecordsKey {
   return ['records', spec.collection.name, spec.playerId ?? null, spec.cacheName];
 }
 
-function parseStoredResult(text: string | null): StoredResult[] {
-  try {
-    const stored: StoredResult = JSON.parse(text ?? '');
-    return stored.version === CACHE_VERSION ? [stored] : [];
-  } catch {
-    return [];
-  }
-}
-
 function logCacheError(error: unknown): void {
   console.warn('Record cache storage operation failed', error);
 }
@@ -75,56 +34,59 @@ export async function openRecordCache(
   userId: string,
   queryClient: QueryClient,
 ): Promise<RecordCache> {
-  const keyPrefix = `${getAccountKeyPrefix(userId)}cache:`;
-  const changedKeys = new Map<string, RecordsKey>();
-  let persistTimer: ReturnType<typeof setTimeout> | undefined;
+  const resultStorage = createResultStorage(storage, userId);
+  const pendingWrites = new Map<
+    string,
+    { key: RecordsKey; timer: ReturnType<typeof setTimeout> }
+  >();
   let isClosed = false;
 
-  const getStorageKey = (key: RecordsKey): string => keyPrefix + hashKey(key);
   const getResult = (key: RecordsKey): CachedResult | undefined => queryClient.getQueryData(key);
   const listResults = (...keyParts: string[]): [RecordsKey, CachedResult][] =>
     queryClient
       .getQueriesData({ queryKey: ['records', ...keyParts] })
       .filter(([, result]) => result) as [RecordsKey, CachedResult][];
 
-  async function restoreResults(): Promise<void> {
-    const storageKeys = await listKeysWithPrefix(storage, keyPrefix);
-    const storedResults = Object.values(await storage.getMany(storageKeys))
-      .flatMap(parseStoredResult)
-      .sort((left, right) => (right.result.syncedAt ?? 0) - (left.result.syncedAt ?? 0))
-      .slice(0, MAX_STORED_RESULT_COUNT);
-    storedResults.forEach(({ key, result }) =>
-      queryClient.setQueryData(key, { ...result, failure: null }),
-    );
-    const retainedKeys = new Set(storedResults.map(({ key }) => getStorageKey(key)));
-    storage.removeMany(storageKeys.filter(key => !retainedKeys.has(key))).catch(logCacheError);
+  function persistResult(key: RecordsKey): void {
+    clearTimeout(pendingWrites.get(hashKey(key))?.timer);
+    pendingWrites.delete(hashKey(key));
+    const result = getResult(key);
+    if (result) {
+      resultStorage.writeResult(key, result).catch(logCacheError);
+    }
   }
 
-  function persistChanges(): void {
-    clearTimeout(persistTimer);
-    persistTimer = undefined;
-    for (const [storageKey, key] of changedKeys) {
-      const result = getResult(key);
-      const text = result?.syncedAt
-        ? JSON.stringify({ version: CACHE_VERSION, key, result })
-        : null;
-      const isStorable = text !== null && estimateByteCount(text) <= MAX_ENTRY_BYTES;
-      (isStorable ? storage.setItem(storageKey, text) : storage.removeItem(storageKey)).catch(
-        logCacheError,
-      );
-    }
-    changedKeys.clear();
-  }
+  const persistChanges = (): void => pendingWrites.forEach(({ key }) => persistResult(key));
 
   function setResult(key: RecordsKey, result: CachedResult): void {
-    if (!isClosed) {
-      queryClient.setQueryData(key, result);
-      changedKeys.set(getStorageKey(key), key);
-      persistTimer ??= setTimeout(persistChanges, PERSIST_DELAY_MS);
+    if (isClosed) {
+      return;
+    }
+    const previous = getResult(key);
+    const current = queryClient.setQueryData<CachedResult>(key, result);
+    const hasChanged =
+      current?.records !== previous?.records || current?.syncedAt !== previous?.syncedAt;
+    if (hasChanged && !pendingWrites.has(hashKey(key))) {
+      const delayMs = Math.max(
+        MIN_PERSIST_DELAY_MS,
+        result.records.length * PERSIST_DELAY_PER_RECORD_MS,
+      );
+      pendingWrites.set(hashKey(key), {
+        key,
+        timer: setTimeout(() => persistResult(key), delayMs),
+      });
     }
   }
 
-  await restoreResults().catch(logCacheError);
+  await resultStorage
+    .readResults()
+    .then(
+      results =>
+        results.forEach(({ key, result }) =>
+          queryClient.setQueryData(key, { ...result, failure: null }),
+        ),
+      logCacheError,
+    );
 
   return {
     getResult,
@@ -183,7 +145,7 @@ export async function openRecordCache(
       persistChanges();
       isClosed = true;
       if (shouldErase) {
-        await storage.removeMany(await listKeysWithPrefix(storage, keyPrefix));
+        await resultStorage.eraseResults();
       }
     },
   };

@@ -78,10 +78,18 @@ function getZonedFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
+/** A dashboard converts one instant once per player, and formatting is slow. */
+const lastDatesByTimeZone = new Map<string, { instantMs: number; date: DateKey }>();
+
 /** Returns the calendar date of `instantMs` in the IANA `timeZone`. */
 export function toZonedDateKey(instantMs: number, timeZone: string): DateKey {
-  const [month, day, year] = getZonedFormatter(timeZone).format(instantMs).split('/');
-  return `${year}-${month}-${day}`;
+  let last = lastDatesByTimeZone.get(timeZone);
+  if (last?.instantMs !== instantMs) {
+    const [month, day, year] = getZonedFormatter(timeZone).format(instantMs).split('/');
+    last = { instantMs, date: `${year}-${month}-${day}` };
+    lastDatesByTimeZone.set(timeZone, last);
+  }
+  return last.date;
 }
 
 /** Returns the lower of the two ages that a person born in `birthYear` can have on `date`. */

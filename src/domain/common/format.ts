@@ -6,6 +6,7 @@ const RELATIVE_DAY_LABELS: Record<number, string> = {
   0: 'Today',
   1: 'Tomorrow',
 };
+const MAX_DAYS_WITHOUT_YEAR = 300;
 const numberFormatter = new Intl.NumberFormat('en-GB');
 
 /** Example: "Tue 12 Jan". */
@@ -15,7 +16,9 @@ export function formatDate(date: DateKey): string {
 
 /** Examples: "Today", "Yesterday", "Tue 12 Jan". */
 export function formatRelativeDate(date: DateKey, today: DateKey): string {
-  return RELATIVE_DAY_LABELS[countDaysBetween(today, date)] ?? formatDate(date);
+  const dayOffset = countDaysBetween(today, date);
+  const yearSuffix = Math.abs(dayOffset) > MAX_DAYS_WITHOUT_YEAR ? ` ${date.slice(0, 4)}` : '';
+  return RELATIVE_DAY_LABELS[dayOffset] ?? formatDate(date) + yearSuffix;
 }
 
 /** Examples: "just now", "5 minutes ago". */

@@ -5,7 +5,8 @@ import type { FailureKind } from '../../domain/common/errors';
 import type { WithId } from '../../domain/common/records';
 import { overlayWrites, type QuerySpec } from '../../domain/offline/query';
 import { getQuerySignature } from '../../sync/liveQueries';
-import { type CachedResult, getRecordsKey } from '../../sync/recordCache';
+import { getRecordsKey } from '../../sync/recordCache';
+import type { CachedResult } from '../../sync/resultStorage';
 import { useAccount, useAccountSelector } from './useAccount';
 
 /** `ready` means that the server answered, now or in an earlier run. Only then is "empty" true. */

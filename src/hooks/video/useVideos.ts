@@ -7,7 +7,7 @@ import {
   usePagedRecords,
   useRecord,
 } from '../common/useRecords';
-import type { CachedResult } from '../../sync/recordCache';
+import type { CachedResult } from '../../sync/resultStorage';
 
 export const VIDEO_PAGE_SIZE = 20;
 

@@ -98,3 +98,21 @@ test.each([
   expect(harness.getResult().records).toEqual([]);
   expect(harness.storage.entries.size).toBe(0);
 });
+
+test('a result above the entry limit is stored in parts and restored only whole', async () => {
+  const { storage, observers } = await createLoadedHarness();
+  const records = Array.from({ length: 900 }, (_, index) => ({
+    id: `${index}`,
+    text: 'x'.repeat(2000),
+  }));
+  for (const recordCount of [900, 500]) {
+    observers.forEach(observer => observer.onRecords(records.slice(0, recordCount)));
+    await jest.advanceTimersByTimeAsync(5000);
+    expect((await createHarness(storage)).getResult().records).toEqual(
+      records.slice(0, recordCount),
+    );
+  }
+  storage.entries.delete([...storage.entries.keys()].at(-1));
+  expect((await createHarness(storage)).getResult()).toBeUndefined();
+  expect(storage.entries.size).toBe(0);
+});

@@ -63,6 +63,7 @@ test('formats read as users expect', () => {
     'Tue 12 Jan',
     'Yesterday',
   ]);
+  expect(formatRelativeDate('2026-01-06', '2027-01-07')).toBe('Tue 6 Jan 2026');
   expect([45, 119.7, 90].map(formatDuration)).toEqual(['45 min', '2 h', '1 h 30 min']);
   expect([
     formatNumber(-0.2),
