@@ -10,9 +10,13 @@ import { describeHealthProblem } from './healthProblems';
 export function HealthProblemBanner(): ReactNode {
   const { status, syncNow } = useHealthSync();
   const connection = useHealthConnection();
-  const { runAction, errorMessage } = useAction(() =>
-    status?.state === 'failed' ? syncNow() : connection.openSettings(),
-  );
+  const { runAction, errorMessage } = useAction(() => {
+    if (status?.state !== 'failed') {
+      return connection.openSettings();
+    }
+    // After a reset of the privacy settings, HealthKit fails every query until it is asked again.
+    return status.deniedMetrics.length === 0 ? connection.connectStore() : syncNow();
+  });
   const problem = status?.isOwner && describeHealthProblem(status, connection);
   if (!problem) {
     return null;

@@ -32,7 +32,7 @@ const TITLE = 'Watch data';
 function ConnectedScreen({ status }: { status: HealthStatus }): ReactNode {
   const today = useToday();
   const { storedDays } = useHealthSync();
-  const { storeName, declineStore, openSettings } = useHealthConnection();
+  const { storeName, settingsHint, declineStore, openSettings } = useHealthConnection();
   const settingsAction = useAction(openSettings);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -58,13 +58,14 @@ function ConnectedScreen({ status }: { status: HealthStatus }): ReactNode {
         </Row>
       </Card>
       <HealthProblemBanner />
-      <Section
-        title="What your watch shares"
-        action={{ label: 'Change', onPress: settingsAction.runAction }}
-      >
-        <ErrorBanner message={settingsAction.errorMessage} />
+      <Section title="What your watch shares">
         <HealthMetricList getMetricState={getMetricState} />
+        <AppText variant="caption" color="textMuted">
+          Something missing? {settingsHint}
+        </AppText>
       </Section>
+      <ErrorBanner message={settingsAction.errorMessage} />
+      <Button variant="secondary" label={`Open ${storeName}`} onPress={settingsAction.runAction} />
       <Button variant="secondary" label="Disconnect" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmationPrompt

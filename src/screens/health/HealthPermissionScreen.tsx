@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { HealthMetricList } from '../../components/health/HealthMetricList';
+import { IconLine } from '../../components/readiness/IconLine';
 import {
   AppText,
   Banner,
@@ -76,19 +77,20 @@ export function HealthPermissionScreen({ skipLabel, onSkip, onConnected }: Props
         />
       )}
       <Card tint="accent">
-        <AppText variant="heading">See how well you recovered overnight</AppText>
-        <AppText color="textSecondary">
-          Your sleep and heart data join your wellness log in your daily score. Connect only if the
-          watch on this phone is yours.
-        </AppText>
+        <AppText variant="heading">Add sleep and heart data to your daily score</AppText>
+        <IconLine icon="watch" text="Connect only if this phone's watch is yours." />
+        <IconLine
+          icon="calendar"
+          text={`We read the last ${SYNC_DAY_COUNT} days and save each day's six numbers.`}
+        />
+        <IconLine
+          icon="eye"
+          text="Your linked parents, your coaches and your academy's director can see them."
+        />
       </Card>
       <Section title={`Read from ${storeName}`}>
         <HealthMetricList />
       </Section>
-      <Banner
-        icon="lock"
-        message={`Rallyform reads the last ${SYNC_DAY_COUNT} days and saves one number a day for each. You, your linked parents, your coaches and your academy's director can see them.`}
-      />
       {isConfirming && (
         <ConfirmationPrompt
           title="Is this your watch?"
