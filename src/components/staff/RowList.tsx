@@ -5,7 +5,7 @@ import { colors, radii, spacing } from '../../theme';
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
-  'keyExtractor' | 'getItemType' | 'ListEmptyComponent'
+  'keyExtractor' | 'getItemType' | `List${'Empty' | 'Header' | 'Footer'}Component`
 > {
   items: readonly Item[];
   renderRow(item: Item): ReactNode;

@@ -34,7 +34,7 @@ export function formatMeanScore(mean: number | null): string {
 export function formatItemScores(template: TemplateId, scores: ItemScores): string {
   return ASSESSMENT_TEMPLATES[template].items
     .filter(({ id }) => id in scores)
-    .map(({ id, label }) => `${label}\u00A0${scores[id]}`)
+    .map(({ id, label }) => `${label} ${scores[id]}`.replace(/ /g, '\u00A0'))
     .join(', ');
 }
 
@@ -55,17 +55,23 @@ export function findUnscoredItem(
   return null;
 }
 
-/** Returns the next unscored item of the cursor's player, or else of `laterPlayerIds`. */
+/**
+ * Returns the next unscored item of the cursor's player, or else of `laterPlayerIds`. `scores`
+ * precedes the tap. A correction never leaves the player, so that its result stays visible.
+ */
 export function advanceCursor(
   template: TemplateId,
   scores: PlayerScores,
   { playerId, itemIndex }: ScoreCursor,
   laterPlayerIds: readonly string[],
 ): ScoreCursor | null {
-  const nextIndex = ASSESSMENT_TEMPLATES[template].items.findIndex(
-    ({ id }, index) => index > itemIndex && scores[playerId]?.[id] === undefined,
-  );
-  return nextIndex >= 0
-    ? { playerId, itemIndex: nextIndex }
+  const { items } = ASSESSMENT_TEMPLATES[template];
+  const isScored = (index: number): boolean => scores[playerId]?.[items[index].id] !== undefined;
+  const nextIndex = items.findIndex((_, index) => index > itemIndex && !isScored(index));
+  if (nextIndex >= 0) {
+    return { playerId, itemIndex: nextIndex };
+  }
+  return isScored(itemIndex)
+    ? { playerId, itemIndex }
     : findUnscoredItem(template, scores, laterPlayerIds);
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { defineCallable, emptySchema } from '../common/callable';
 import { countDaysBetween } from '../common/dates';
-import { idSchema, instantSchema } from '../common/records';
+import { type FieldsOf, idSchema, instantSchema } from '../common/records';
+import type { DocumentWrite } from '../offline/writes';
 import type { PlayerSummary } from '../players/summary';
 import { type InjuryAlert, injuryAlertSchema } from './schemas';
 
@@ -36,6 +37,24 @@ export function canChangeInjuryStatus(
   userId: string,
 ): boolean {
   return staffIds.length === 0 ? id === userId : staffIds.includes(userId);
+}
+
+/** Returns `summary` as it will be once `writes`, which each hold a whole alert, are sent. */
+export function applyQueuedAlerts(
+  summary: PlayerSummary,
+  writes: readonly DocumentWrite[],
+): PlayerSummary {
+  return writes.reduce((current, { id, fields }) => {
+    const alert = { ...(fields as FieldsOf<InjuryAlert>), id };
+    if (alert.playerId !== summary.id) {
+      return current;
+    }
+    const injuries = [...current.unresolvedInjuries.filter(injury => injury.id !== id), alert];
+    return {
+      ...current,
+      unresolvedInjuries: injuries.filter(({ status }) => status !== 'resolved'),
+    };
+  }, summary);
 }
 
 /** Orders open before monitored, then by falling severity, then newest first. */

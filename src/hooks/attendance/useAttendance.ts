@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { shallowEqual } from 'react-redux';
 import {
   buildGroupAttendanceQuery,
   buildPlayerAttendanceQuery,
@@ -10,8 +9,8 @@ import { mergeAttendance } from '../../domain/attendance/marks';
 import type { Attendance } from '../../domain/attendance/schemas';
 import type { DateKey } from '../../domain/common/dates';
 import type { QuerySpec } from '../../domain/offline/query';
-import { useAccountSelector } from '../common/useAccount';
 import { type RecordsResult, useRecords } from '../common/useRecords';
+import { useQueuedWrites } from '../staff/useQueuedWrites';
 
 function useMergedAttendance(spec: QuerySpec<Attendance>): RecordsResult<Attendance> {
   const { records, status } = useRecords(spec);
@@ -28,13 +27,7 @@ export function usePlayerAttendance(playerId: string, today: DateKey): RecordsRe
 
 /** Returns `groups` with the counts of queued attendance laid over the server's. */
 export function useQueuedAttendanceCounts(groups: readonly Group[]): Group[] {
-  const previews = useAccountSelector(
-    state =>
-      state.writeQueue.items.flatMap(({ writes }) =>
-        writes.filter(write => write.collectionName === COUNT_PREVIEW_COLLECTION_NAME),
-      ),
-    shallowEqual,
-  );
+  const previews = useQueuedWrites(COUNT_PREVIEW_COLLECTION_NAME);
   return useMemo(
     () =>
       groups.map(group => ({

@@ -1,11 +1,14 @@
 import { useMemo } from 'react';
 import { sortByName } from '../../domain/academy/names';
+import { applyQueuedAlerts } from '../../domain/injuries/alerts';
+import { injuryAlertsCollection } from '../../domain/injuries/schemas';
 import type { PlayerSummary } from '../../domain/players/summary';
 import { buildGroupRosters, type GroupRoster } from '../../domain/staff/roster';
 import { useGroups } from '../academy/useGroups';
 import { useQueuedAttendanceCounts } from '../attendance/useAttendance';
 import { useViewablePlayers } from '../common/usePlayers';
 import { combineStatuses, type QueryStatus } from '../common/useRecords';
+import { useQueuedWrites } from './useQueuedWrites';
 
 interface Rosters {
   rosters: GroupRoster[];
@@ -19,13 +22,14 @@ export function useRosters(groupId: string | null): Rosters {
   const summaries = useViewablePlayers();
   const storedGroups = useGroups();
   const groups = useQueuedAttendanceCounts(storedGroups.records);
+  const alertWrites = useQueuedWrites(injuryAlertsCollection.name);
   const players = useMemo(
     () =>
       sortByName(
         summaries.records.filter(({ groupIds }) => !groupId || groupIds.includes(groupId)),
         ({ displayName }) => displayName,
-      ),
-    [summaries.records, groupId],
+      ).map(player => applyQueuedAlerts(player, alertWrites)),
+    [summaries.records, groupId, alertWrites],
   );
   const rosters = useMemo(
     () =>

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AttendanceRow } from '../../components/attendance/AttendanceRow';
 import { GroupGuard } from '../../components/staff/GroupGuard';
+import { RowList } from '../../components/staff/RowList';
 import {
   AppText,
   Banner,
@@ -11,7 +12,6 @@ import {
   DateField,
   DiscardGuard,
   ErrorBanner,
-  ListGroup,
   Row,
   Screen,
   useToast,
@@ -24,6 +24,7 @@ import { useAttendanceDraft } from '../../hooks/attendance/useAttendanceDraft';
 import { useAction } from '../../hooks/common/useAction';
 import { useToday } from '../../hooks/common/useClock';
 import type { ScreenProps } from '../../routes';
+import { spacing } from '../../theme';
 
 function AttendanceForm({ roster }: { roster: GroupRoster }): ReactNode {
   const today = useToday();
@@ -38,10 +39,35 @@ function AttendanceForm({ roster }: { roster: GroupRoster }): ReactNode {
     setIsFinished(true);
   });
   const statuses = roster.players.map(({ id }) => editor.statuses.get(id) ?? null);
+  const header = (
+    <Row isWrapping align="stretch" style={styles.header}>
+      <Column style={styles.date}>
+        <DateField
+          label="Date"
+          isLabelHidden
+          value={date}
+          minDate={getAttendanceWindowStart(today)}
+          maxDate={today}
+          onChange={nextDate =>
+            editor.hasChanges && nextDate !== date ? setRequestedDate(nextDate) : setDate(nextDate)
+          }
+        />
+      </Column>
+      <Button
+        variant="secondary"
+        icon="check"
+        label="All present"
+        isFlexible
+        isDisabled={!statuses.includes(null)}
+        onPress={editor.markAllPresent}
+      />
+    </Row>
+  );
 
   return (
     <Screen
       title="Attendance"
+      isScrollable={false}
       subtitle={roster.group.name}
       footer={
         <>
@@ -59,50 +85,33 @@ function AttendanceForm({ roster }: { roster: GroupRoster }): ReactNode {
         </>
       }
     >
-      <Row isWrapping align="stretch">
-        <Column style={styles.date}>
-          <DateField
-            label="Date"
-            isLabelHidden
-            value={date}
-            minDate={getAttendanceWindowStart(today)}
-            maxDate={today}
-            onChange={nextDate =>
-              editor.hasChanges && nextDate !== date
-                ? setRequestedDate(nextDate)
-                : setDate(nextDate)
-            }
-          />
-        </Column>
-        <Button
-          variant="secondary"
-          icon="check"
-          label="All present"
-          isFlexible
-          isDisabled={!statuses.includes(null)}
-          onPress={editor.markAllPresent}
-        />
-      </Row>
-      <ListGroup>
-        {roster.players.map(({ id, displayName }, index) => (
+      <RowList
+        items={roster.players}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          <Column>
+            {' '}
+            {editor.queryStatus !== 'ready' && editor.queryStatus !== 'loading' && (
+              <Banner
+                icon="offline"
+                message="Marks that were already sent can't be shown right now. Yours are added to them later."
+              />
+            )}
+            {statuses.some(Boolean) && (
+              <Button variant="text" label="Clear all marks" onPress={editor.clearMarks} />
+            )}
+          </Column>
+        }
+        renderRow={({ id, displayName }) => (
           <AttendanceRow
-            key={id}
             playerId={id}
             displayName={displayName}
-            status={statuses[index]}
+            status={editor.statuses.get(id) ?? null}
             onMark={editor.markPlayer}
           />
-        ))}
-      </ListGroup>
-      {editor.queryStatus !== 'ready' && editor.queryStatus !== 'loading' && (
-        <Banner
-          icon="offline"
-          message="Marks that were already sent can't be shown right now. Yours are added to them later."
-        />
-      )}
-      {statuses.some(Boolean) && (
-        <Button variant="text" label="Clear all marks" onPress={editor.clearMarks} />
-      )}
+        )}
+      />
       <DiscardGuard hasChanges={editor.hasChanges} isFinished={isFinished} />
       {requestedDate && (
         <ConfirmationPrompt
@@ -126,4 +135,4 @@ export function AttendanceScreen({ route }: ScreenProps<'Attendance'>): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ date: { flexGrow: 1 } });
+const styles = StyleSheet.create({ header: { marginBottom: spacing.base }, date: { flexGrow: 1 } });

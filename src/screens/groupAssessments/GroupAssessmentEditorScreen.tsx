@@ -80,7 +80,7 @@ function AssessmentForm({ roster, target }: Props): ReactNode {
   return (
     <Screen
       title={name}
-      subtitle={editor.hasChanges ? `${group.name} · draft kept on this phone` : group.name}
+      subtitle={editor.hasChanges ? `${group.name} · draft kept` : group.name}
       scrollRef={scrollRef}
       headerAction={activePlayer && <Button variant="text" label="Save" {...saveProps} />}
       footer={

@@ -11,6 +11,8 @@ test('the cursor passes over scored items and scored players, and ends after the
   expect(advanceFrom(0, ['ben', 'cleo'])).toEqual({ playerId: 'ana', itemIndex: 2 });
   expect(advanceFrom(4, ['ben', 'cleo'])).toEqual({ playerId: 'cleo', itemIndex: 0 });
   expect(advanceFrom(4, ['ben'])).toBeNull();
+  const correctedCursor = { playerId: 'ben', itemIndex: 2 };
+  expect(advanceCursor('technique', scores, correctedCursor, ['cleo'])).toEqual(correctedCursor);
 });
 
 test('an item without a score is left out of every mean', () => {
