@@ -86,7 +86,9 @@ test('a three-match hot day, as the player and as the parent', async ({ openApp 
     await pickDateTime(page, `Match ${index + 1} starts`, startTime);
   }
   await page.getByRole('switch', { name: 'Hot day' }).click();
-  await expect(page.getByTestId('key-figures')).toContainText(/625 ml per hour.*because it is hot/);
+  await expect(page.getByTestId('key-figures')).toContainText(
+    /625 ml per hour.*because it is hot/s,
+  );
 
   await tapButton(page, 'Answer now');
   await page.getByRole('checkbox', { name: 'Peanuts' }).click();
@@ -182,7 +184,7 @@ test('drinks from two phones add up across an offline restart, and a sweat test 
   await checkScreen(page, 'nutrition-drinks');
   await openTab(otherPage, 'Plan');
   await expect(otherPage.getByTestId('key-figures')).toContainText(
-    /650 ml per hour.*1 bottle an hour/,
+    /650 ml per hour.*1 bottle an hour/s,
   );
   const storedTest = await getDatabase().doc(`nutritionSettings/${player.id}_sweatTest`).get();
   expect(storedTest.get('setting')).toEqual({

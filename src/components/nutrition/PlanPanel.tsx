@@ -55,15 +55,19 @@ export function PlanPanel({ owner, sources, plan, isExample, onSelectDish }: Pro
       {!exclusions && <ExclusionsCard owner={owner} exclusions={null} />}
       <KeyFigures plan={plan} />
       {!isSetupFirst && setupCard}
-      <Section title="The whole day">
-        {exclusions && <ExclusionsCard owner={owner} exclusions={exclusions} />}
-        {timelinePlan && <PlanTimeline plan={timelinePlan} onSwap={onSwap} />}
-      </Section>
-      <Banner
-        icon="food"
-        message="Portions are a starting point. It’s fine to eat more when hungry."
-      />
-      {owner.isEditable && <RemindersCard />}
+      {timelinePlan && (
+        <>
+          <Section title="The whole day">
+            {exclusions && <ExclusionsCard owner={owner} exclusions={exclusions} />}
+            <PlanTimeline plan={timelinePlan} onSwap={onSwap} />
+          </Section>
+          <Banner
+            icon="food"
+            message="Portions are a starting point. It’s fine to eat more when hungry."
+          />
+          {owner.isEditable && <RemindersCard />}
+        </>
+      )}
       {swappedStep && exclusions && (
         <SwapSheet
           step={swappedStep}

@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY, type TimeOfDay, toTimeOfDay } from '../common/dates';
+import { MINUTES_PER_DAY, MS_PER_MINUTE, type TimeOfDay, toTimeOfDay } from '../common/dates';
 
 export function toMinute(time: TimeOfDay): number {
   const [hours, minutes] = time.split(':').map(Number);
@@ -22,7 +22,7 @@ export function getMinuteOfDay(instantMs: number, timeZone?: string): number {
     const options = { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
     return toMinute(new Intl.DateTimeFormat('en-GB', options).format(instantMs));
   } catch {
-    // This device does not know timeZone. toZonedDateKey falls back to the same zone.
-    return getMinuteOfDay(instantMs, 'UTC');
+    // This device does not know timeZone. toZonedDateKey also falls back to UTC.
+    return Math.floor(instantMs / MS_PER_MINUTE) % MINUTES_PER_DAY;
   }
 }

@@ -114,7 +114,7 @@ function buildPlay({ profile, day, blocks, fluidRate }: DayContext, index: numbe
       fuel: {
         carbohydrateG,
         proteinG: 0,
-        menuNames: ['changeover'],
+        menuNames: ['changeover', 'topUp'],
         isBeforePlay: true,
         prefersSalt: day.isHotDay,
       },

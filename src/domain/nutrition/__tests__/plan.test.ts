@@ -159,6 +159,18 @@ describe('food', () => {
     );
   });
 
+  test('short adjoining matches have changeover food for a small gluten-free player', () => {
+    const profile = { weightKg: 24.5, exclusions: { diet: 'any', allergens: ['gluten'] } };
+    const plan = buildPlan(
+      [
+        ['match', '08:15', 31],
+        ['match', '09:00', 30],
+      ],
+      profile,
+    );
+    expect(findStep(plan, 'play0').dish).not.toBeNull();
+  });
+
   test('a step that no dish fits keeps its target', () => {
     const exclusions = { diet: 'vegan', allergens: ALLERGENS };
     const step = findStep(buildPlan([MATCH], { weightKg: 20, exclusions }), 'recovery0');
