@@ -86,7 +86,8 @@ export function StepSlider({
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS derives the adjustable trait from this value only, not from role="slider".
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={value === null ? 0 : 1}
           aria-valuemax={stepCount}
