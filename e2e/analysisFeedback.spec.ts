@@ -1,5 +1,5 @@
 import { getTestClipPath } from '../dev/clips/clipPaths';
-import { createTestAccount, grantPlayerAccess } from '../dev/testing/accounts';
+import { createTestAccount, generateTestId, grantPlayerAccess } from '../dev/testing/accounts';
 import { storeReadyVideo } from '../dev/testing/videos';
 import { fillField, findText, selectOption, setDevSetting, tapButton } from './support/actions';
 import {
@@ -20,9 +20,11 @@ import { uploadClip } from './support/video';
 test('acceptance check 6: a comment at 3.2 s gets a marker that seeks to it', async ({
   openApp,
 }) => {
-  const [player, coach, parent] = await Promise.all(
-    (['player', 'coach', 'parent'] as const).map(role => createTestAccount(role)),
-  );
+  const [player, coach, parent] = await Promise.all([
+    createTestAccount('player'),
+    createTestAccount('coach', { academyId: generateTestId('academy') }),
+    createTestAccount('parent'),
+  ]);
   await Promise.all([coach, parent].map(viewer => grantPlayerAccess(player, viewer)));
   await storeReadyVideo({ playerId: player.id });
 

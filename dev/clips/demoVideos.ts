@@ -54,7 +54,7 @@ type DemoThread = [
   ...messages: string[],
 ];
 
-export interface DemoVideo {
+interface DemoVideo {
   id: string;
   playerId: string;
   ownerId: string;

@@ -27,7 +27,7 @@ type Pose = [
 ];
 export type Keyframe = [timeSec: number, phase: Phase | null, pose: Pose];
 
-export type JointName =
+type JointName =
   | 'hip'
   | 'neck'
   | 'head'

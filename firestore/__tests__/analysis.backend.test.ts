@@ -102,7 +102,7 @@ describeAnnotationRules(
       { text: 'x'.repeat(MAX_COMMENT_LENGTH + 1) },
       { text: 'too many drawings', drawings: [...largestDrawings, buildDrawing(2)] },
       { text: 'too many points', drawings: [buildDrawing(MAX_DRAWING_POINT_COUNT + 1)] },
-      { drawings: [buildDrawing(2, { kind: 'image' })] },
+      { drawings: [buildDrawing(2, { imageUrl: 'x' })] },
     ],
   },
 );

@@ -13,14 +13,10 @@
     }
 
     match /videoComments/{id} {
-      // Rules cannot loop, so the coordinates are checked by the schema when a comment is read.
+      // Rules cannot loop and evaluate at most 1,000 expressions, so they bound a drawing's size.
+      // The schema checks its content when the comment is read.
       function isValidDrawing(drawing) {
-        return drawing.size() == 3
-          && drawing.kind in ['line', 'arrow', 'circle', 'freehand', 'angle']
-          && drawing.color in ['amber', 'red', 'green', 'water', 'text']
-          && drawing.points is list
-          && drawing.points.size() >= 2
-          && drawing.points.size() <= 120;
+        return drawing.size() == 3 && drawing.points.size() <= 120;
       }
 
       function areValidDrawings(drawings) {

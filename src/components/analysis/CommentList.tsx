@@ -41,6 +41,9 @@ export function CommentList({
       void listRef.current?.scrollToIndex({ index: activeIndex, animated: true });
     }
   }, [isListLoaded, activeIndex]);
+  // The video's own counts answer for a clip that was filmed or is first opened without a network.
+  const isKnownEmpty =
+    threads.status === 'unreachable' && video.feedbackCount === 0 && video.lastReplyAt === null;
   const actions: ThreadActions | undefined = onOpenDraft && {
     onReply: thread => onOpenDraft({ kind: 'reply', thread }),
     onOpenOptions: comment => setSelection({ comment, isDeleting: false }),
@@ -71,7 +74,7 @@ export function CommentList({
           ) : null
         }
         ListEmptyComponent={
-          <QueryState status={threads.status} shimmerHeights={[96]}>
+          <QueryState status={isKnownEmpty ? 'ready' : threads.status} shimmerHeights={[96]}>
             <EmptyState
               icon="chat"
               title="No feedback yet"

@@ -8,7 +8,7 @@ export const MAX_DRAWING_POINT_COUNT = 120;
 /** Fractions of the displayed (rotated) frame's width and height, from its top left corner. */
 const framePointSchema = z.object({ x: z.number().min(0).max(1), y: z.number().min(0).max(1) });
 
-export const drawingColorSchema = z.enum(['amber', 'red', 'green', 'water', 'text']);
+const drawingColorSchema = z.enum(['amber', 'red', 'green', 'water', 'text']);
 export type DrawingColor = z.infer<typeof drawingColorSchema>;
 
 /**

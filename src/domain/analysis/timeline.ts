@@ -7,7 +7,7 @@ const PLAYER_RATE_RANGE = { min: 1 / 16, max: 2 };
 const RANGE_TOLERANCE_MS = 0.5;
 
 /** Positions a clip on a timeline: timeline time = (clip time - `originMs`) × `timeScale`. */
-export interface TimelineTrack {
+interface TimelineTrack {
   clip: ClipInfo;
   originMs: number;
   timeScale: number;

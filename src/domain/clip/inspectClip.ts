@@ -15,7 +15,7 @@ const MOVIE_BOX_TYPES = ['ftyp', 'moov', 'moof', 'mdat'];
 /** The tables of a 240 fps clip of 60 s take 0.2 MB. */
 const MAX_INDEX_BOX_BYTES = 16_000_000;
 
-export type ClipInspection =
+type ClipInspection =
   { clip: ClipInfo; validationMessage: null } | { clip: null; validationMessage: string };
 
 function refuseClip(validationMessage: string): ClipInspection {

@@ -1,5 +1,5 @@
 /** The fields of a react-native-video error that identify its cause. */
-export interface PlayerError {
+interface PlayerError {
   errorString?: string;
   code?: number;
 }
