@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
-import { formatList } from '../../domain/common/format';
+import { formatCount, formatList } from '../../domain/common/format';
 import type { RecordsResult } from '../common/useRecords';
 import { useAcademyPlayers } from './useAcademyPlayers';
 import { useGroups } from './useGroups';
 import { useApprovedCoaches, useMembers } from './useMembers';
+
+const MAX_NAMED_GROUP_COUNT = 3;
 
 export type MemberRole = 'coach' | 'player' | 'parent';
 
@@ -14,6 +16,9 @@ export interface MemberEntry {
 }
 
 function formatGroupNames(groups: readonly { name: string }[]): string {
+  if (groups.length > MAX_NAMED_GROUP_COUNT) {
+    return formatCount(groups.length, 'group');
+  }
   return formatList(groups.map(({ name }) => name)) || 'No group yet';
 }
 
