@@ -5,7 +5,7 @@ export interface RenderedMail extends MailBlock {
 }
 
 /** One part of a mail in both formats. */
-export interface MailBlock {
+interface MailBlock {
   text: string;
   html: string;
 }

@@ -2,7 +2,7 @@ import { parseSignInUrl, type SignInLink } from '../../domain/account/signInCode
 import type { DeepLinkSource } from '../../services/account';
 
 /** Holds the latest unhandled link. It outlives the navigators, which remount on sign-out. */
-export interface SignInLinkStore {
+interface SignInLinkStore {
   getLink(): SignInLink | null;
   clearLink(): void;
   subscribe(listener: () => void): () => void;
