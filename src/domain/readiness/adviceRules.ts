@@ -42,6 +42,13 @@ function isRestingHrHigh({ restingHrExcess }: DayFacts): boolean {
   return restingHrExcess !== null && restingHrExcess >= RESTING_HR_EXCESS_LIMIT;
 }
 
+/** True when the one category with a signal is heart, sleep or wellness. */
+function hasOnlyRecoverySignal(facts: DayFacts): boolean {
+  return (
+    facts.overtrainingStatus === 'elevated' && (!facts.hasInjuryRisk || facts.isRiskProvisional)
+  );
+}
+
 /** In order of priority. */
 export const ADVICE_RULES: readonly AdviceRule[] = [
   {
@@ -122,10 +129,7 @@ export const ADVICE_RULES: readonly AdviceRule[] = [
     advice: 'A jump in load is an overtraining warning. Keep the next few days light.',
   },
   {
-    isMatch: ({ band, overtrainingStatus, hasInjuryRisk, isRiskProvisional }) =>
-      band === 'amber' &&
-      overtrainingStatus === 'elevated' &&
-      (!hasInjuryRisk || isRiskProvisional),
+    isMatch: facts => facts.band === 'amber' && hasOnlyRecoverySignal(facts),
     reason: 'several days of slow recovery',
     topic: 'effort',
     advice: 'You have been under your usual for days. Work on technique instead of speed.',
@@ -150,7 +154,7 @@ export const ADVICE_RULES: readonly AdviceRule[] = [
     advice: 'Put screens away an hour before bed to sleep better tonight.',
   },
   {
-    isMatch: ({ band }) => band === 'amber',
+    isMatch: facts => facts.band === 'amber' || hasOnlyRecoverySignal(facts),
     topic: 'effort',
     advice: 'Next time you play, warm up well and ease off if you feel flat.',
     restAdvice: null,

@@ -45,7 +45,7 @@ function getHrvKind({ hrvMethod, hrvPeriod }: BiometricEntry): string {
 }
 
 /** Keeps the days whose HRV has the method and period of `referenceDay`. */
-export function filterByHrvKind(
+function filterByHrvKind(
   days: readonly BiometricEntry[],
   referenceDay: BiometricEntry,
 ): BiometricEntry[] {

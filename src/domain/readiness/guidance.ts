@@ -91,7 +91,7 @@ export function explainRecommendation({
 }: Pick<DayStatus, 'band' | 'recommendation' | 'reasons'>): string | null {
   if (recommendation === 'asPlanned') {
     return band === 'green'
-      ? 'Recovered well, with no reason to hold back.'
+      ? 'Recovered well enough for a full day of tennis.'
       : 'Amber is a dip, but not enough to change the plan.';
   }
   if (reasons.length === 0) {

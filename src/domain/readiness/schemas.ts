@@ -21,13 +21,13 @@ export const wellnessLogSchema = z.object({
 });
 export type WellnessLog = RecordOf<typeof wellnessLogSchema>;
 
-export const bandSchema = z.enum(['green', 'amber', 'red']);
+const bandSchema = z.enum(['green', 'amber', 'red']);
 export type Band = z.infer<typeof bandSchema>;
 
-export const recommendationSchema = z.enum(['asPlanned', 'reduce', 'rest']);
+const recommendationSchema = z.enum(['asPlanned', 'reduce', 'rest']);
 export type Recommendation = z.infer<typeof recommendationSchema>;
 
-export const overtrainingStatusSchema = z.enum(['none', 'elevated', 'high']);
+const overtrainingStatusSchema = z.enum(['none', 'elevated', 'high']);
 export type OvertrainingStatus = z.infer<typeof overtrainingStatusSchema>;
 
 /** One day of a player's summary, as it will stand if nothing more is logged. */

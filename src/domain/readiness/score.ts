@@ -13,7 +13,7 @@ const FULL_SLEEP_MIN = 480;
 export const SCORED_METRIC_NAMES = ['sleepMin', 'hrvMs', 'restingHr'] as const;
 export type ScoredMetricName = (typeof SCORED_METRIC_NAMES)[number];
 
-export interface MetricReading {
+interface MetricReading {
   value: number;
   /** The mean of the 28 days before; null with fewer than 7 comparable values. */
   baseline: number | null;

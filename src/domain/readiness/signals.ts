@@ -16,7 +16,7 @@ import { listMetricValues } from './metrics';
 import type { OvertrainingStatus } from './schemas';
 import { rescaleSlider, type SliderName } from './wellness';
 
-export type SignalCategory = 'load' | 'heart' | 'sleep' | 'wellness';
+type SignalCategory = 'load' | 'heart' | 'sleep' | 'wellness';
 
 export interface Signal {
   code: 'loadSpike' | 'lowHrv' | 'raisedRestingHr' | 'shortSleep' | 'bodyStrain' | 'mentalStrain';

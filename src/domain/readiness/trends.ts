@@ -23,18 +23,18 @@ import {
 import { getBand, MIN_GREEN_SCORE } from './score';
 
 export const TREND_DAY_COUNTS = [7, 28, 90] as const;
-export type TrendDayCount = (typeof TREND_DAY_COUNTS)[number];
+type TrendDayCount = (typeof TREND_DAY_COUNTS)[number];
 export const DEFAULT_TREND_DAY_COUNT: TrendDayCount = 28;
 
 export type TrendName = 'readiness' | 'load' | MetricName;
 
-export interface TrendPeriod {
+interface TrendPeriod {
   today: DateKey;
   dayCount: number;
 }
 
 /** `value` is null on a day without data. Only load has a `reference`: the chronic load. */
-export type TrendPoint = { date: DateKey; value: number | null; reference?: number };
+type TrendPoint = { date: DateKey; value: number | null; reference?: number };
 
 export interface Trend {
   name: TrendName;

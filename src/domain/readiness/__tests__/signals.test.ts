@@ -78,6 +78,21 @@ test('a high status alone rules out training as planned and leaves the flag unse
   });
 });
 
+test.each([
+  [{}, 'asPlanned', /ease off/],
+  [{ stress: 3, hydration: 3, sleepQuality: 3 }, 'reduce', /under your usual/],
+])(
+  'an elevated status with sliders %j gives %s and a caution',
+  (sliders, recommendation, advice) => {
+    const day = computeToday({
+      wellnessLogs: [buildLog(0, sliders)],
+      ...buildDays(3, { restingHr: 61 }),
+    });
+    expect(day.recommendation).toBe(recommendation);
+    expect(day.advice[0]).toMatch(advice);
+  },
+);
+
 test('a flagged ratio never prints as 1.5', () => {
   expect([1, 1.5, 1.501, 1.54, 1.55, 1.6].map(formatLoadRatio)).toEqual([
     '1.0',
