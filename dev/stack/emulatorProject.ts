@@ -93,7 +93,7 @@ export async function prepareEmulatorProject(
   );
 
   writeRules(projectDirectory);
-  let rulesTimer: NodeJS.Timeout | undefined;
+  let rulesTimer: NodeJS.Timeout | number | undefined;
   const rulesWatcher = watch(path.join(ROOT_DIRECTORY, 'firestore/rules'), () => {
     clearTimeout(rulesTimer);
     rulesTimer = setTimeout(() => writeRules(projectDirectory), 1500);
