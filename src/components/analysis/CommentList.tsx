@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { CommentTarget, CommentThread } from '../../domain/analysis/comments';
 import type { VideoComment } from '../../domain/analysis/schemas';
 import type { Video } from '../../domain/video/schemas';
@@ -36,11 +36,13 @@ export function CommentList({
     null,
   );
   const activeIndex = activeThreads ? threads.records.indexOf(activeThreads[0]) : -1;
+  // A rotation changes the rows' heights, so it scrolls again.
+  const { width } = useWindowDimensions();
   useEffect(() => {
     if (isListLoaded && activeIndex >= 0) {
       void listRef.current?.scrollToIndex({ index: activeIndex, animated: true });
     }
-  }, [isListLoaded, activeIndex]);
+  }, [isListLoaded, activeIndex, width]);
   // The video's own counts answer for a clip that was filmed or is first opened without a network.
   const isKnownEmpty =
     threads.status === 'unreachable' && video.feedbackCount === 0 && video.lastReplyAt === null;

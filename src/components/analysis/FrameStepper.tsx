@@ -128,6 +128,7 @@ export function FrameStepper({ playback }: { playback: Playback }): ReactNode {
 
 const styles = StyleSheet.create({
   stepper: {
+    marginTop: spacing.xs,
     marginHorizontal: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.surface,

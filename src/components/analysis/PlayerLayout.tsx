@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
   landscape: { flexDirection: 'row' },
   stage: { flex: 1 },
   controlsWithPanel: { minHeight: 290 },
-  fittedControls: { maxHeight: '60%' },
+  fittedControls: { maxHeight: '67%' },
   sideControls: { width: 340, justifyContent: 'flex-end' },
 });
