@@ -6,7 +6,7 @@ import type { GroupRoster } from '../../domain/staff/roster';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useToday } from '../../hooks/common/useClock';
 import { colors, spacing } from '../../theme';
-import { AppText, Chip, Column, IconButton, Row } from '../ui';
+import { AppText, Button, Column, IconButton, Row } from '../ui';
 
 /** A group's name and actions in the roster. */
 export function GroupHeader({ group, players }: GroupRoster): ReactNode {
@@ -30,24 +30,26 @@ export function GroupHeader({ group, players }: GroupRoster): ReactNode {
         <IconButton icon="edit" color="textSecondary" label={`Edit ${name}`} onPress={openEditor} />
       </Row>
       {players.length === 0 ? (
-        <Chip icon="plus" label="Add players" isSelected onPress={openEditor} />
+        <Button variant="secondary" icon="plus" label="Add players" onPress={openEditor} />
       ) : (
         <Row isWrapping>
-          <Chip
-            layout="fill"
+          <Button
+            variant="secondary"
+            isFlexible
             label="Attendance"
             accessibilityLabel={`Attendance for ${name}`}
-            isSelected
             onPress={() => navigation.navigate('Attendance', { groupId })}
           />
-          <Chip
-            layout="fill"
+          <Button
+            variant="secondary"
+            isFlexible
             label="Assess"
             accessibilityLabel={`Assess ${name}`}
             onPress={() => navigation.navigate('GroupAssessments', { groupId })}
           />
-          <Chip
-            layout="fill"
+          <Button
+            variant="secondary"
+            isFlexible
             label="Plan"
             accessibilityLabel={`Plan for ${name}`}
             onPress={() => navigation.navigate('TrainingPlan', { groupId, name })}
