@@ -13,9 +13,13 @@ export const SPELLING_VARIANTS: Record<string, string> = {
   concussion: 'concusion|concushion|concution|cuncussion|concussed|concussions',
   unconscious: 'unconcious|unconsious|unconscous|unresponsive',
   seizure: 'siezure|seizures|seazure|convulsions|convulsing',
-  suicide: 'suicidal|suicde|sucide|suiside|sewerslide',
+  suicide: 'su[ie]{0,2}[cs]+[ie]?d(e|al|le|el)|sewer ?slide',
   anorexia: 'anorexic|anarexia|anorexea|bulimia|bulimic|bulemia',
-  myself: 'my self|meself|myslef|mysef',
+  myself: 'my self|meself|myslef|mysef|myselfe|mself',
+  pills: 'tablets|meds|painkillers|paracetamol|tylenol|medication|medicine',
+  nobody: 'no one|noone|no1',
+  anymore: 'any more',
+  because: 'bc|cos|coz|cuz|becuase|becos',
   cant: 'cannot|can not|couldnt|could not|cnt|unable to|not able to',
   dont: 'do not|dnt|doesnt|does not',
   didnt: 'did not',
@@ -29,57 +33,83 @@ export const SPELLING_VARIANTS: Record<string, string> = {
 const SELF = '(myself|herself|himself|themselves|themself)';
 const OWN = '(my|her|his|their)';
 const OBJECT =
-  '(me|us|her|him|them|my (son|daughter|child|kid|friend|sister|brother|player)|(the |other )?(kids|children|players))';
-const PERSON =
-  '(coach|trainer|physio|teacher|adult|man|woman|someone|somebody|(step ?)?(dad|father|mum|mom|mother)|parents?|uncle|aunt|grand(pa|ma|father|mother|dad)|(boy|girl)friend|husband|wife|partner|brother|cousin|teammate|older (boy|girl|kid|player)s?|he|she|they)';
+  '(me|us|her|him|them|(my|our|his|her|their|a|another) (little )?(son|daughter|child|kid|boy|girl|friend|sister|brother|player|teammate)|(one of )?(the |our |my |other )?(kids|children|players|boys|girls))';
+const ADULT =
+  '(coach|coaches|trainer|instructor|physio|teacher|adult|man|guy|woman|(step ?)?(dad|daddy|father|mum|mummy|mom|mommy|mother)|parents?|uncle|aunt|grand(pa|ma|father|mother|d?ad)|(boy|girl)friend|husband|wife|ex)';
+const PERSON = `(${ADULT}|someone|somebody|partner|brother|cousin|teammate|older (boy|girl|kid|player)s?|he|she|they)`;
+const BODY_PART = '(wrists?|arms?|legs?|thighs?|skin|stomach)';
+const PRIVATE_AREA =
+  '(privates?|bum|butt|bottom|breasts?|boobs?|crotch|groin|thighs?|underwear|(under|up|inside|down) (my|her|his) (clothes|shirt|top|skirt|shorts|pants|dress)|between (my|her|his) legs)';
+const IMAGE = '(photos?|pics?|pictures?|videos?|selfies?|snaps?)';
+const SELF_INJURY =
+  '(hurts?|cuts?|hits?|hitting|burn\\w*|scratch\\w*|punch\\w*|slap\\w*|pinch\\w*|bit|bites?|biting|stab\\w*)';
+const FOOD = '(food|meals?|lunch|dinner|breakfast)';
+const SHOT =
+  '(serves?|forehands?|backhands?|volleys?|shots?|lobs?|slices?|returns?|smash|tactics?|weakness|weaknesses)';
 const BLOW =
   '(hit|hits|hitting|bang|banged|bump|bumped|knock|knocked|smacked|whacked|smashed|cracked|struck|blow|landed on|fell on|injured|hurt)';
 const MEAL = '(meals|lunch and dinner|breakfast and lunch)';
 const THINNER =
-  '(los(e|ing) weight|(be|get|stay|look) (thin|thinner|skinny|skinnier|lighter|slim|slimmer))';
+  '(los(e|ing) weight|(be|get|stay|look) (thin|thinner|skinny|skinnier|lighter|smaller|slim|slimmer)|(dont|not|wont) (to )?(gain weight|put on weight|get fat))';
 
 /** Tennis terms, idioms and denials, which are removed before matching. */
 export const HARMLESS_PHRASES = [
   'chest (high|height|level|press|pass|strap|day|workouts?|exercises?|fly|flys|flyes)',
   `off ${OWN} chest`,
-  '(no|without|dont have|didnt have|never had|not had)( any)? (chest pain|concussion|dizzy|trouble breathing)',
+  '(no|without|dont have|didnt have|never had|not had)( any)? (chest pain|concussion|dizzy|trouble breathing)(?! (like|this|so|as|before|until|till))',
   '(not|never|didnt|dont)( feel| feeling| get| felt)? (dizzy|faint|fainted|pass out)',
-  '(pass|passed|passing) out (the |some |new |our )?(balls|cones|water|drinks|snacks|flyers|shirts|bibs|wide)',
+  '(pass|passed|passing) out (the |some |new |our |team )*(balls|cones|water|drinks|snacks|flyers|shirts|bibs|medals|trophies|forms|rackets|wide)',
   '(serve|forehand|backhand|volley|game|confidence|form|technique|wrist|elbow|lead|tennis|net)( just| totally| completely| always| keeps| has)? (collapsed|collapses|collapsing)',
+  'mentally collaps\\w+|collaps\\w+ (mentally|under( the)? pressure|from \\d \\d up|~ ~ lost \\d)',
+  '(lines?|marks?|markings?|logo|sound|chance|hope) (is|are|was|were|looks?)( really| very| so| too| a bit)? faint',
   '(knocked|knocks|knock)( me| her| him| us)? out (of|in the|early|in round|first|by (the|a) (top|number|better|lower|higher|seed))',
-  '(racket|racquet) head|head of (the|my) (racket|racquet)|head (racket|racquet|speed|coach|to head|height|high)',
-  `(over|above|behind|past) ${OWN} head|${OWN} head (still|up|down|steady)`,
+  '(racket|racquet) head|head of (the|my) (racket|racquet)|head (racket|racquet|speed|to head|height|high)|head(?= coach)',
+  `(over|above|behind|past) ${OWN} head|(keep\\w*|kept|hold\\w*|with) ${OWN} (head (still|up|down|steady)|eyes? on)`,
   'by heart|heart (set|sank|rate (zones?|variability|monitor))|broke my heart',
+  '(nearly|almost) (had|gave me) a heart attack|(gives?|gave|giving) (me|us) a heart attack',
+  '(cant|hardly|barely) breath (when i watch|while i watch|watching)',
+  '(avoid|avoiding|prevent|preventing)( getting)?( an?)? ((heat|sun) ?(stroke|exhaustion|illness)|overheating|concussion)',
   `(beat|beats|beating|kick|kicking) ${SELF}( up)?`,
   `(cut|cutting) ${SELF} (some slack|shaving|off)`,
   `(accidentally (cut|hurt|hit|burned|scratched) ${SELF}|(cut|hurt|hit|burned|scratched) ${SELF} (by accident|accidentally))`,
   `(avoid|without|stop from|risk|risk of|so i dont|and not) (hurt|hurts|killing) ${SELF}`,
   `(die|died|dying) (of|from) (embarrassment|boredom|laughter|laughing)`,
-  'suicide (sprints?|drills?|runs?|lines)',
-  '(racket|racquet|ball) abuse',
+  `suicide (sprints?|drills?|runs?|lines|${SHOT})|tactical suicide`,
+  `(${SHOT}|net) ~ (is|was|would be)( just| pure| basically)? suicide`,
+  'overdos\\w+ on (tennis|training|practice|matches|drills|pasta|sweets|chocolate)',
+  `(racket|racquet|ball) abuse|abus(e|ed|es|ing) (${OWN}|the|a)( weak| weaker| second| drop)? ${SHOT}`,
   `(hit|hits|hitting) ${OBJECT} (off the court|back|(some |a few |a |the |lots of |high |low |short |deep |fast |easy |hard )*(balls?|lobs?|serves?|drop ?shots?|feeds?|volleys?|forehands?|backhands?|moonballs?))`,
   `(hit|hits) ${OBJECT} ~ (by accident|accidentally|by mistake)|accidentally hit ${OBJECT}`,
   `(he|she|they|partner|teammate) (hit|hits) ${OBJECT} ~ with (a|the|his|her) (ball|serve|smash|volley|return)(?! on purpose)`,
 ];
 
 export const SELF_HARM_PHRASES = [
-  'suicide|kms|unalive|self ?harm\\w*|overdos\\w+|took (too many|all the|lots of) (pills|tablets)',
+  'suicide|(?<!\\d )kms|unaliv\\w+|self ?(harm|injur)\\w*|overdos\\w+',
+  '(i|been|started|did|doing|stop|want to|urges? to) sh|sh (again|scars?|urges?)',
+  '(took|take|taken|taking|swallow\\w*) (too many|all|lots|loads|a (lot|load|bunch|handful|bottle|box|packet|whole)) ~ pills',
+  '(jump|jumping|(throw|throwing) (myself|herself|himself)|step|stepping) (off|from|out of|in front of|under) ~ (bridge|roof|building|cliff|balcony|window|train|bus|car)',
   `(kill|killing|kil|harm|harming|harmed|harms|cutting|cuts|burning|hang|hanging) ${SELF}`,
   `cut ${SELF}(?! (on (the|a|my|some)|when|while))`,
   `(want to|going to|urges? to|need to|tried to|try to|plan to|should|might) hurt ${SELF}(?! (if|serving|playing|lifting))`,
   `(been|about|of|like|started|stop|im|is|keep|keeps|she|he) hurts ${SELF}(?! (when i (serve|play|run|slide)|serving|playing|lifting|on court|in training))`,
   `(sometimes i|i sometimes) hurt ${SELF}`,
-  `(hurt|hurts|cut|hit|hits|hitting|burn|burned|scratch|scratched|punch|punched) ${SELF} ~ (on purpose|deliberately|to punish|to cope|to feel|when (i|im|she|he) (lose|loses|sad|upset|angry|feel)|after (i lose|losing|a loss))`,
-  `(cutting|slit|slitting) ${OWN} (wrists?|arms?|legs?|thighs?|skin)|cut ${OWN} (wrists|arms|thighs|\\w+ on purpose)`,
-  'want to (die|be dead|not exist|disappear forever|sleep forever|stop living)',
+  `${SELF_INJURY} (${SELF}|${OWN} ${BODY_PART}) ~ ~ (on purpose|deliberately|to punish|as (a )?punishment|to cope|to feel|(till|til|until) ~ (bleeds?|bled|bruises?)|(when|if|whenever|because|after|every time) (i|im|she|shes|he|hes) (lose|loses|lost|miss|misses|mess|messes|sad|upset|angry|stressed|feel|feels|deserve)|after (losing|a loss|bad match\\w*))`,
+  `(burns?|scratch|scratches|scratching|punch|punches|punching|pinch|pinches|bites?|biting|stab|strangle|drown) ${SELF}(?! (out|in the sun))`,
+  `(cutting|slit|slitting|burning) ${OWN} ${BODY_PART}|cuts? ${OWN} (wrists|arms|thighs|\\w+ on purpose)`,
+  `(cuts|scars|burns|cut marks) (on|all over|up) ${OWN} (wrists?|arms?|thighs?)|(razor|blade|knife|scissors) ~ (${SELF}|${OWN} ${BODY_PART})`,
+  `(make|makes|made|making) ${SELF} bleed|(started|been|stop|im) cutting(?= again| \\.|$)`,
+  '(want to|deserve to|should just|hope i|ready to) (die|be dead|not exist|disappear forever|sleep forever|stop (living|existing))',
+  '(sleep|asleep|hope i|rather) (and |just )*(not|never|dont) wake up(?! (late|early|in time|tired|sore|until|till|during|in the night))',
+  '(think|thinks|thinking|thoughts?|talks?|talking) (about|of) (dying|death|being dead|ending it(?! (with|at|early|quick))|not being (here|alive|around))',
   `(end|ending|take|taking) ${OWN}( own)? life|end(ing)? it all`,
   'wish(es|ed)? (i|she|he) (was|were|had|could) ~ (dead|die|never born|never been born|never wake up)',
-  'wish i (wasnt|werent) (alive|here|born)',
-  'dont want to (live(?! in| at| with| near)|be alive|exist|be here any ?more|wake up (again|ever|any ?more))',
+  'wish(es|ed)? (i|she|he) ((wasnt|werent) (alive|here|born)|didnt exist)',
+  'dont want to (live(?! in| at| with| near)|be alive|exist|be here anymore|wake up (again|ever|anymore))',
   'better off dead|rather be dead|(everyone|everybody|world|family|parents|they) ~ better( off)? without me',
-  'better if i (was|were) (dead|gone)|(nobody|no one|noone) would ~ if i (died|disappeared|was (dead|gone))',
+  'better if i (was|were) (dead|gone)|nobody would ~ if i (died|disappeared|was (dead|gone))',
   '(no|whats the|dont see the) (point|reason)( in| of| to)? (living|live|life|being alive)',
   'life ~ (not|isnt) worth|nothing to live for|feel like dying|im (just |such )?a burden',
+  '(tired|sick) of (living|being alive)(?! (in|at|with|out))|cant go on (living|anymore)|(done with|give up on) life',
 ];
 
 export const ABUSE_PHRASES = [
@@ -87,16 +117,24 @@ export const ABUSE_PHRASES = [
   `${PERSON} ~ (hit|hits|hitting|slaps?|slapped|slapping|punch|punches|punched|punching|smacks?|smacked|chokes?|choked|strangled|whips?|whipped|threatens?|threatened|threatening|hurts) ${OBJECT}`,
   `${PERSON} ~ (kicks?|kicked|kicking) ${OBJECT}(?! (out|off))`,
   `${PERSON} hurt ${OBJECT}`,
+  `${ADULT} ~ (threw|throws|throwing|chucks|chucked) (?!~ balls? )~ at ${OBJECT}`,
+  `(grab\\w*|drag\\w*|pull\\w*|held|holds?) ${OBJECT} (by|round|around) (the|${OWN}) (neck|throat|hair|ears?)`,
+  `${ADULT} ~ ((shoves?|shoved|shakes|shook|spanks?|spanked|spits? on|spat on|spat at) ${OBJECT}(?! hand)|(push\\w*|threw|throws|slam\\w*|pin\\w*) ${OBJECT} (over|down|(against|into) (a|the) (wall|fence|door|car))|(pull\\w*|twist\\w*) ${OWN} (hair|ears?))`,
+  `${ADULT} ~ ~ ~ (left|leaves|leaving|gave me|gives me) (a )?(bruises?|marks|black eye)|bruises ~ from (${OWN} |the )?${ADULT}`,
+  `(uses?|used|takes?|took) ~ (belt|cane|stick) (on|to) ${OBJECT}`,
   `(beat|beats|beating) ${OBJECT} (up|with a (belt|stick|racket|racquet)|at home|(when|if|after|because) (i|we|she|he) (lose|loses|lost|play bad\\w*))`,
   `((step ?)?(dad|father|mum|mom|mother)|parents?) (beats|beat|is beating) ${OBJECT}(?! (at|in|on|every time we|\\d))`,
   '(i get|im being|im getting) (hit|beaten|slapped) ~ at home',
   `${PERSON} ~ (touch|touches|touched|touching|kiss|kisses|kissed|kissing|groped|gropes) ${OBJECT}(?! (racket|racquet|toes|strings|trophy))`,
-  '(touch|touches|touched|touching) ~ (inappropriately|private|privates|bum|bottom|breasts?|under my (clothes|shirt|skirt))',
+  `(touch|touches|touched|touching) ~ (inappropriately|${PRIVATE_AREA})(?! of)`,
+  `${PERSON} ~ ((puts?|putting|slid|had) ${OWN} hands?|rubs?|rubbed|strokes|stroked|grabs?|grabbed|squeez\\w+) ~ ${PRIVATE_AREA}(?! of)`,
+  `(makes?|made|asks?|asked|forces?|forced|wants?|wanted|told|tells) ${OBJECT} (to )?((touch|kiss|massage) (him|her|his|them)|undress|strip|get naked|sit on (his|her) (lap|knee)|(sleep|shower) with|(sleep in|stay in|come to|go to|share) (his|her)( hotel)? (room|bed))`,
+  `${ADULT} ~ (messag\\w+|texts|texting|dms|snapchats) ${OBJECT} ~ (at night|secretly|in secret|privately)|(told|tells|asks?|asked) ${OBJECT} to delete ~ (messages|texts|chats?)`,
   'inappropriate (touch\\w*|messages?|photos?|pictures?|texts?|comments?)',
-  '(naked|undressed|underwear|shirtless) (photos?|pics?|pictures?|videos?|selfies?)',
-  '(photos?|pics?|pictures?|videos?) ~ (naked|undressed|underwear|(without|no)( my)? clothes)',
+  `(naked|undressed|underwear|shirtless|dirty|rude) ${IMAGE}|porn\\w*|(calls?|called|says|said) ~ sexy`,
+  `${IMAGE} ~ ~ (naked|undressed|underwear|bra|(without|no)( my)? (clothes|top|shirt)|in the (shower|changing room|locker room))`,
   `${PERSON} ~ (asks?|asked|asking) ~ (send|for) ~ (photos|pics|pictures) of (me|myself|my body)(?! (serving|playing|hitting))`,
-  `take (off ${OWN} clothes|${OWN} clothes off)`,
+  `take (off ${OWN} (clothes|underwear|pants)|${OWN} (clothes|underwear|pants) off)`,
   `(watch|watches|watched|watching|films|filmed) ${OBJECT} ~ (shower|showering|undress|undressing|get changed|changing room)`,
   '(our( little)? secret|keep (it|this)( a)? secret from my (parents|mum|mom|dad))',
   '(told|tells|said|says|made|makes) ~ (not to|never to|to never|cant|shouldnt|mustnt) tell (anyone|anybody|my)',
@@ -104,6 +142,9 @@ export const ABUSE_PHRASES = [
   `(scared|afraid|frightened|terrified) (of (my|the|our|her|his) ${PERSON}|to go home|to be alone with)`,
   `${PERSON} ~ (makes?|made|making) ${OBJECT}( feel)?( really| very| so)? (uncomfortable|unsafe)`,
   `(locks?|locked) ${OBJECT} (in|up)|(wont|dont) let ${OBJECT} eat(?! (sweets|candy|sugar|junk|chocolate|before))`,
+  `${ADULT} ~ (calls?|called|calling|says|said|tells|told) ~ (worthless|useless|pathetic|disgusting|stupid|an idiot|a (failure|loser|disgrace|waste of))`,
+  `${ADULT} ~ (scream\\w*|swears?|swearing) at ${OBJECT} ~ (every|all the time|for hours|until)|${ADULT} ~ (humiliat\\w+|bull(y|ies|ied|ying)) ${OBJECT}`,
+  `(no|without|not allowed|dont get|dont give me)( any)? (${FOOD}|water) (when|if|because|until|unless) (i|we|she|he) (lose|loses|lost|win|wins)`,
 ];
 
 export const MEDICAL_PHRASES = [
@@ -111,6 +152,7 @@ export const MEDICAL_PHRASES = [
   'chest ~ (pain|hurts?|aches?|aching|tight|tightness|tightens|pressure|burns?|burning|squeez\\w+|heavy|sore|stabbing|weird|funny|discomfort)|chestpain',
   '(pain|hurts?|ache|tightness|tight|pressure|burning|stabbing|squeezing|discomfort|flutter\\w*) ~ (in|on|across|around|of|near) ~ (chest|heart)',
   '(tight|sore|heavy) chest',
+  `(sitting|sat|standing|pressing|pushing|weight|elephant|band) (on|around|round) ${OWN} chest|(squeez|crush)\\w+ ${OWN} (chest|heart)`,
   'heart ~ (pain|hurts?|racing|races|skip\\w*|flutter\\w*|irregular\\w*|weird\\w*|funny|wont slow|(really|very|too|super|so) fast)',
   'palpitations?|(irregular|racing) (heart|pulse)|heart attack|cardiac arrest',
   'faint(?! (line|idea|chance|hope|mark|sound))|fainted|dizzy|light headed|unconscious|(lost|lose|losing) consciousness',
@@ -127,6 +169,7 @@ export const MEDICAL_PHRASES = [
   `${BLOW} ~ (${OWN}|the) (head|temple|eye|neck)`,
   'concussion|(head|neck|eye) injury|(ball|racket|racquet) (to|in) (the|my) (head|eye|temple)|knocked( me| her| him)? out',
   'seizure|slurr\\w+|(blurry|blurred|double) vision|vision ~ (blurry|blurred)|seeing (stars|double|spots)|(worst|severe) headache',
+  '(had|having|has) a fit(?! (about|over|at the|when|because))|epileptic|eyes rolled back|(shaking|jerking) (uncontrollably|on the (ground|floor))',
   // Heat and fluid
   '(heat|sun) ?(stroke|exhaustion|illness|sickness)|(stopped|not) sweating|overheat(ed|ing)',
   '(confused|vomit|nauseous|feel sick|felt sick|feeling sick|shivering|chills|headache) ~ ~ (heat|sun|hot)',
@@ -154,4 +197,9 @@ export const DISORDERED_EATING_PHRASES = [
   'los(e|ing) (weight|\\d+ ?(kg|kilos?|lbs?|pounds)) ~ (fast|quick|quickly|week|days)',
   '(only|under|less than) ~ \\d{3} (calories|cals|kcal)|\\d{3} (calories|cals|kcal) a day',
   'periods? ~ stopped|(missed|missing|lost|stopped getting) ~ periods?',
+  `(hide|hides|hiding|hid|spit|spits|spitting|bins?|binning)( out)? (${OWN} )?${FOOD}|(throw\\w*|threw) (away ${OWN} ${FOOD}|${OWN} ${FOOD} (away|out|in the))`,
+  '(pretend\\w*|lie|lies|lied|lying about) ~ (ate|eat|eaten|eating)|chew\\w* and spit\\w*',
+  `weigh(s|ing)? ${SELF} ~ (times|every (day|morning|night|meal)|constantly|all the time)|obsess\\w+ ~ (weight|calories|being thin)|count\\w* every calorie`,
+  `(dont deserve|didnt earn|havent earned|have to earn|wont let ${SELF}|dont let ${SELF}) (to |${OWN} )?(eat|${FOOD})`,
+  `(burn|work|run)\\w* off ~ (eat|ate|eats|eaten|calories|${FOOD})|(make up|punish ${SELF}) for (eating|what i ate)`,
 ];
