@@ -32,6 +32,11 @@ describeRules('videos', { [path]: { ...buildFields('coach'), staffIds: STAFF } }
   ['get with a stale staff copy', buildGet(path), VIEWERS, { [path]: buildFields('removedCoach') }],
   ['list by playerId', buildList('videos', ['playerId', '==', 'player']), VIEWERS],
   ["list by a coach's id", buildList('videos', ['staffIds', 'array-contains', 'coach']), ['coach']],
+  [
+    "list by a removed coach's id",
+    buildList('videos', ['staffIds', 'array-contains', 'removedCoach']),
+    [],
+  ],
   ['list by ownerId', buildList('videos', ['ownerId', '==', 'coach']), []],
   [
     'create as the owner',

@@ -1,12 +1,20 @@
 import type { ReactNode } from 'react';
+import { AcademyGate } from '../../components/academy/AcademyGate';
 import { Button, EmptyState, Screen } from '../../components/ui';
 import { VideoBrowser } from '../../components/video/VideoBrowser';
 import { useCurrentUser } from '../../hooks/common/useUser';
 import type { ScreenProps } from '../../routes';
 
 export function VideoScreen({ navigation }: ScreenProps<'Video'>): ReactNode {
-  const { id, role } = useCurrentUser();
+  const { id, role, academyId } = useCurrentUser();
   const isPlayer = role === 'player';
+  if (!isPlayer && academyId === null) {
+    return (
+      <Screen title="Video">
+        <AcademyGate>{null}</AcademyGate>
+      </Screen>
+    );
+  }
   return (
     <Screen
       title="Video"
