@@ -10,18 +10,15 @@ import { DraftsBanner } from './DraftsBanner';
 import { VideoFilterBar } from './VideoFilterBar';
 import { type VideoListOptions, VideoSectionList } from './VideoSectionList';
 
-type ListProps = VideoListOptions & { filter: VideoFilter };
-
-function StaffVideoList({ filter, ...options }: ListProps): ReactNode {
-  return <VideoSectionList {...options} {...useStaffVideoSections(filter)} />;
+function StaffVideoList(options: VideoListOptions): ReactNode {
+  return <VideoSectionList {...options} {...useStaffVideoSections(options.filter)} />;
 }
 
 function PlayerVideoList({
   playerId,
-  filter,
   ...options
-}: ListProps & { playerId: string }): ReactNode {
-  return <VideoSectionList {...options} {...usePlayerVideoSections(playerId, filter)} />;
+}: VideoListOptions & { playerId: string }): ReactNode {
+  return <VideoSectionList {...options} {...usePlayerVideoSections(playerId, options.filter)} />;
 }
 
 interface Props {
@@ -45,7 +42,7 @@ export function VideoBrowser({ playerId, emptyState }: Props): ReactNode {
   const filter = playerName ? selectedFilter : { ...selectedFilter, playerId };
   const isFiltered = filter.playerId !== playerId || filter.strokeType !== null;
 
-  const listProps: ListProps = {
+  const listProps: VideoListOptions = {
     filter,
     playerNames: playerId ? undefined : playerNames,
     // A filter never hides an upload, because a failed one needs attention.
@@ -64,7 +61,6 @@ export function VideoBrowser({ playerId, emptyState }: Props): ReactNode {
       emptyState
     ),
   };
-  const listKey = `${filter.playerId}:${filter.strokeType}`;
   return (
     <>
       <VideoFilterBar
@@ -74,9 +70,9 @@ export function VideoBrowser({ playerId, emptyState }: Props): ReactNode {
         onChange={setFilter}
       />
       {playerId === null || isStaffRole(user.role) ? (
-        <StaffVideoList key={listKey} {...listProps} />
+        <StaffVideoList {...listProps} />
       ) : (
-        <PlayerVideoList key={listKey} {...listProps} playerId={playerId} />
+        <PlayerVideoList {...listProps} playerId={playerId} />
       )}
     </>
   );

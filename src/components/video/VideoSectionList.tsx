@@ -1,7 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Video } from '../../domain/video/schemas';
+import type { VideoFilter } from '../../domain/video/videos';
 import type { VideoSection, VideoSections } from '../../hooks/video/useVideoSections';
 import { spacing } from '../../theme';
 import { AppText, Button, QueryState } from '../ui';
@@ -17,6 +18,7 @@ type ListItem = { key: string } & (
 );
 
 export interface VideoListOptions {
+  filter: VideoFilter;
   /** This phone's unfinished uploads, which are listed first. */
   uploads: Video[];
   playerNames?: ReadonlyMap<string, string>;
@@ -69,8 +71,14 @@ export function VideoSectionList({
   ...options
 }: VideoSections & VideoListOptions): ReactNode {
   const items = buildListItems(sections, options);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const { playerId, strokeType } = options.filter;
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [playerId, strokeType]);
   return (
     <FlashList
+      ref={listRef}
       testID="video-list"
       data={items}
       renderItem={renderItem}
