@@ -64,6 +64,7 @@ test('acceptance check 5: a 75-second clip is refused with the 60-second limit b
   await setDevSetting(page, 'camera', 'atLimit');
   await recordClip(page, 'Open camera');
   await expect(findText(page, 'original quality')).toBeVisible();
+  await expect(page.locator('video')).toHaveJSProperty('paused', false);
   await checkScreen(page, 'video-review');
   await tapButton(page, 'Upload');
   await expect.poll(() => listVideos(player)).toMatchObject([{ status: 'ready' }]);

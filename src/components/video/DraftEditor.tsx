@@ -23,6 +23,7 @@ export function DraftEditor({ draft, video, playerName }: Props): ReactNode {
   const { labelDraft, discardDraft } = useDraftActions();
   const { source, errorMessage } = useClipSource(video);
   const [openSheet, setOpenSheet] = useState<'player' | 'discard' | null>(null);
+  const [isPreviewReady, setIsPreviewReady] = useState(false);
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <Card>
@@ -46,6 +47,8 @@ export function DraftEditor({ draft, video, playerName }: Props): ReactNode {
             muted
             repeat
             disableFocus
+            paused={!isPreviewReady}
+            onReadyForDisplay={() => setIsPreviewReady(true)}
             resizeMode="contain"
             source={{ uri: source.uri }}
             style={styles.player}
