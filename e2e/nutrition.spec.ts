@@ -34,7 +34,10 @@ test('acceptance check 10: 60 kg and a match today show 90 g of carbohydrate and
   const player = await createTestAccount('player');
   await storePlannedMatches(player.id, today, [null]);
   const page = await openApp(player, { time });
-  await tapButton(page, 'Open plan');
+  await tapButton(page, /^Log a drink/);
+  await tapButton(page, /^Add 250 ml/);
+  await expect(page.getByTestId('drink-total')).toHaveText('250 mlof 1,750 ml today');
+  await openTab(page, 'Plan');
   await fillField(page, 'Weight', '600');
   await tapButton(page, 'Build my plan');
   await expect(findText(page, 'Enter a weight from 15 to 150 kg.')).toBeVisible();

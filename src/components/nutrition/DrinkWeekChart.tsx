@@ -35,7 +35,7 @@ export function DrinkWeekChart({ owner }: { owner: PlanOwner }): ReactNode {
                 align="center"
               >
                 <AppText variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.4}>
-                  {totalMl ? formatNumber(totalMl / 1000, totalMl < 1000 ? 2 : 1) : '–'}
+                  {totalMl ? formatNumber(totalMl / 1000, 2) : '–'}
                 </AppText>
                 <View
                   style={[

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { formatNumber } from '../../domain/common/format';
-import { getHydrationStatus } from '../../domain/nutrition/hydration';
-import { formatDrinkTargetReason, formatVolume } from '../../domain/nutrition/labels';
+import {
+  getBaseDrinkTarget,
+  getHydrationStatus,
+  getPlanDrinkTarget,
+} from '../../domain/nutrition/hydration';
+import { formatVolume } from '../../domain/nutrition/labels';
 import type { NutritionPlan } from '../../domain/nutrition/planTypes';
 import { useNow } from '../../hooks/common/useClock';
 import { useTodayDrinks } from '../../hooks/nutrition/useDrinkLogs';
-import type { PlanOwner } from '../../hooks/nutrition/usePlanSources';
+import { type PlanOwner, useNutritionSettings } from '../../hooks/nutrition/usePlanSources';
 import { AppText, Banner, Card, Column, QueryState, Row } from '../ui';
 import { DrinkControls } from './DrinkControls';
 import { DrinkWeekChart } from './DrinkWeekChart';
@@ -14,14 +18,14 @@ import { WaterBottle } from './WaterBottle';
 
 interface Props {
   owner: PlanOwner;
-  /** The plan of the player's today. */
-  plan: NutritionPlan;
+  /** The plan of the player's today, or null without a weight on file. */
+  plan: NutritionPlan | null;
 }
 
-function TodayDrinks({ owner, plan }: Props): ReactNode {
+function TodayDrinks({ owner, plan, bottleMl }: Props & { bottleMl: number }): ReactNode {
   const { records, status } = useTodayDrinks(owner);
-  const { limitMlPerHour } = plan.fluidRate;
-  const hydration = getHydrationStatus(records, plan.drinkTargetMl, limitMlPerHour, useNow());
+  const target = plan ? getPlanDrinkTarget(plan) : getBaseDrinkTarget(owner.birthYear, owner.today);
+  const hydration = getHydrationStatus(records, target, useNow());
   return (
     <>
       {/* Without a connection, the drinks that this phone holds are the best known total. */}
@@ -40,23 +44,21 @@ function TodayDrinks({ owner, plan }: Props): ReactNode {
                 <AppText
                   variant="bodyStrong"
                   color="water"
-                >{`of ${formatVolume(plan.drinkTargetMl)} today`}</AppText>
+                >{`of ${formatVolume(target.targetMl)} today`}</AppText>
               </Column>
               <AppText color="textSecondary">{hydration.message}</AppText>
               <AppText variant="caption" color="textMuted">
-                {formatDrinkTargetReason(plan)}
+                {target.reason}
               </AppText>
             </Column>
           </Row>
         </Card>
       </QueryState>
-      {owner.isEditable && (
-        <DrinkControls bottleMl={plan.profile.bottleMl} lastDrink={records.at(0)} />
-      )}
+      {owner.isEditable && <DrinkControls bottleMl={bottleMl} lastDrink={records.at(0)} />}
       {hydration.isOverHourlyLimit && (
         <Banner
           tone="amber"
-          title={`Over ${formatVolume(limitMlPerHour)} logged in one hour`}
+          title={`Over ${formatVolume(target.limitMlPerHour)} logged in one hour`}
           message="If it was all drunk just now, stop drinking for a while. A headache, feeling sick or confusion needs an adult and a doctor straight away."
         />
       )}
@@ -65,11 +67,12 @@ function TodayDrinks({ owner, plan }: Props): ReactNode {
 }
 
 export function DrinksPanel({ owner, plan }: Props): ReactNode {
+  const { settings } = useNutritionSettings(owner.playerId);
   return (
     <>
-      <TodayDrinks owner={owner} plan={plan} />
+      <TodayDrinks owner={owner} plan={plan} bottleMl={settings.bottleMl} />
       <DrinkWeekChart owner={owner} />
-      <HydrationSettings owner={owner} profile={plan.profile} />
+      <HydrationSettings owner={owner} settings={settings} hasWeight={plan !== null} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { formatDate } from '../../domain/common/format';
 import { getSweatTestExpiry } from '../../domain/nutrition/fluid';
 import { bottleFormSchema } from '../../domain/nutrition/forms';
 import { formatVolume } from '../../domain/nutrition/labels';
-import type { NutritionProfile } from '../../domain/nutrition/planTypes';
+import type { NutritionSettings } from '../../domain/nutrition/planTypes';
 import type { SweatTest } from '../../domain/nutrition/schemas';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useNutritionWrites } from '../../hooks/nutrition/useNutritionWrites';
@@ -14,7 +14,8 @@ import { VolumeSheet } from './VolumeSheet';
 
 interface Props {
   owner: PlanOwner;
-  profile: NutritionProfile;
+  settings: NutritionSettings;
+  hasWeight: boolean;
 }
 
 function formatSweatTest(test: SweatTest, today: DateKey): string {
@@ -23,7 +24,11 @@ function formatSweatTest(test: SweatTest, today: DateKey): string {
   return `${formatVolume(test.rateMlPerHour)} an hour, ${validity}`;
 }
 
-export function HydrationSettings({ owner: { isEditable, today }, profile }: Props): ReactNode {
+export function HydrationSettings({
+  owner: { isEditable, today },
+  settings,
+  hasWeight,
+}: Props): ReactNode {
   const navigation = useAppNavigation();
   const { saveSetting, deleteSweatTest } = useNutritionWrites();
   const [isBottleSheetOpen, setIsBottleSheetOpen] = useState(false);
@@ -35,10 +40,10 @@ export function HydrationSettings({ owner: { isEditable, today }, profile }: Pro
           icon="drop"
           tone="water"
           title="Bottle size"
-          subtitle={formatVolume(profile.bottleMl)}
+          subtitle={formatVolume(settings.bottleMl)}
           onPress={isEditable ? () => setIsBottleSheetOpen(true) : undefined}
         />
-        {profile.sweatTests.map(test => {
+        {settings.sweatTests.map(test => {
           const title = `Sweat rate in ${test.isHotDay ? 'hot' : 'mild'} weather`;
           return (
             <ListRow
@@ -60,7 +65,7 @@ export function HydrationSettings({ owner: { isEditable, today }, profile }: Pro
             />
           );
         })}
-        {isEditable && (
+        {isEditable && hasWeight && (
           <ListRow
             icon="gauge"
             title="Do a sweat test"
@@ -75,7 +80,7 @@ export function HydrationSettings({ owner: { isEditable, today }, profile }: Pro
           fieldLabel="Bottle size"
           saveLabel="Save bottle"
           schema={bottleFormSchema}
-          initialVolumeMl={profile.bottleMl}
+          initialVolumeMl={settings.bottleMl}
           onSave={volumeMl => saveSetting({ kind: 'bottle', volumeMl })}
           onClose={() => setIsBottleSheetOpen(false)}
         />

@@ -103,7 +103,7 @@ export function NutritionTodayCard({ playerId }: { playerId: string }): ReactNod
       <QueryState status={status} shimmerHeights={[130]}>
         <ListGroup>
           <NextStepRow owner={owner} sources={sources} />
-          {sources && <DrinksRow owner={owner} />}
+          <DrinksRow owner={owner} />
         </ListGroup>
       </QueryState>
     </Section>

@@ -1,6 +1,17 @@
 import { type DateKey, listDates, MS_PER_HOUR, shiftDate } from '../common/dates';
 import { computeSum } from '../common/statistics';
+import { getAgeBand } from './fluid';
+import { formatDrinkTargetReason } from './labels';
+import type { NutritionPlan } from './planTypes';
 import type { DrinkLog } from './schemas';
+
+const REST_DAY_DRINK_COUNT = 5;
+
+export interface DrinkTarget {
+  targetMl: number;
+  limitMlPerHour: number;
+  reason: string;
+}
 
 export interface HydrationStatus {
   totalMl: number;
@@ -17,10 +28,27 @@ function sumVolumes(drinks: readonly Drink[]): number {
   return computeSum(drinks.map(({ volumeMl }) => volumeMl));
 }
 
+export function getPlanDrinkTarget(plan: NutritionPlan): DrinkTarget {
+  return {
+    targetMl: plan.drinkTargetMl,
+    limitMlPerHour: plan.fluidRate.limitMlPerHour,
+    reason: formatDrinkTargetReason(plan),
+  };
+}
+
+/** Returns the target by age alone, for a player who has no weight on file and so no plan. */
+export function getBaseDrinkTarget(birthYear: number | null, date: DateKey): DrinkTarget {
+  const { mealDrinkMl, limitMlPerHour } = getAgeBand(birthYear, date);
+  return {
+    targetMl: REST_DAY_DRINK_COUNT * mealDrinkMl,
+    limitMlPerHour,
+    reason: 'For a day without play. A weight under Plan adds the drinks in play.',
+  };
+}
+
 export function getHydrationStatus(
   drinks: readonly Drink[],
-  targetMl: number,
-  limitMlPerHour: number,
+  { targetMl, limitMlPerHour }: DrinkTarget,
   nowMs: number,
 ): HydrationStatus {
   const totalMl = sumVolumes(drinks);

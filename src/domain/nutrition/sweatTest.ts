@@ -12,18 +12,27 @@ const MAX_GAIN_FRACTION = 0.005;
 /** A smaller positive amount was probably counted in litres, bottles or ounces. */
 const MIN_DRINK_ML = 50;
 const DRINK_MESSAGE = 'Enter the drink in ml, not litres or bottles. One litre is 1,000 ml.';
+const DURATION_MESSAGE = 'Enter 30 to 300 minutes, not hours. An hour and a half is 90.';
+
+const drinkSchema = createNumberInputSchema({
+  min: 0,
+  max: 8000,
+  isInteger: true,
+  message: DRINK_MESSAGE,
+}).refine(drinkMl => drinkMl === 0 || drinkMl >= MIN_DRINK_ML);
+const durationSchema = createNumberInputSchema({
+  min: 30,
+  max: 300,
+  isInteger: true,
+  message: DURATION_MESSAGE,
+});
 
 const inputSchema = z.object({
   unit: weightUnitSchema,
   weightBefore: z.string(),
   weightAfter: z.string(),
-  drinkMl: createNumberInputSchema({ min: 0, max: 8000, isInteger: true, message: DRINK_MESSAGE }),
-  durationMin: createNumberInputSchema({
-    min: 30,
-    max: 300,
-    isInteger: true,
-    message: 'Enter 30 to 300 minutes, not hours. An hour and a half is 90.',
-  }),
+  drinkMl: z.string(),
+  durationMin: z.string(),
   isHotDay: z.boolean(),
 });
 export type SweatTestInput = z.input<typeof inputSchema>;
@@ -38,24 +47,39 @@ export interface SweatTestResult {
 
 type InputError = [field: keyof SweatTestInput, message: string];
 
+type Measurements = Record<'beforeKg' | 'afterKg' | 'drinkMl' | 'durationMin', number>;
+
+/** Returns the error of every invalid field, so that one submit shows them all. */
+function parseMeasurements(input: SweatTestInput): Measurements | InputError[] {
+  const errors: InputError[] = [];
+  const requireValue = (value: number | null | undefined, ...error: InputError): number => {
+    if (typeof value !== 'number') {
+      errors.push(error);
+    }
+    return value ?? NaN;
+  };
+  const { unit } = input;
+  const weightMessage = `${formatWeightError(unit)} Check the decimal point.`;
+  const measurements = {
+    beforeKg: requireValue(parseWeightKg(input.weightBefore, unit), 'weightBefore', weightMessage),
+    afterKg: requireValue(parseWeightKg(input.weightAfter, unit), 'weightAfter', weightMessage),
+    drinkMl: requireValue(drinkSchema.safeParse(input.drinkMl).data, 'drinkMl', DRINK_MESSAGE),
+    durationMin: requireValue(
+      durationSchema.safeParse(input.durationMin).data,
+      'durationMin',
+      DURATION_MESSAGE,
+    ),
+  };
+  return errors.length > 0 ? errors : measurements;
+}
+
 function computeResult(
-  input: z.output<typeof inputSchema>,
+  { beforeKg, afterKg, drinkMl, durationMin }: Measurements,
+  isHotDay: boolean,
   profileWeightKg: number,
 ): SweatTestResult | InputError {
-  const { unit, drinkMl, durationMin, isHotDay } = input;
-  const beforeKg = parseWeightKg(input.weightBefore, unit);
-  const afterKg = parseWeightKg(input.weightAfter, unit);
-  if (beforeKg === null || afterKg === null) {
-    return [
-      beforeKg === null ? 'weightBefore' : 'weightAfter',
-      `${formatWeightError(unit)} Check the decimal point.`,
-    ];
-  }
   if (Math.max(beforeKg / profileWeightKg, profileWeightKg / beforeKg) > MAX_PROFILE_WEIGHT_RATIO) {
     return ['weightBefore', 'This is far from the weight in your profile. Are kg and lb mixed up?'];
-  }
-  if (drinkMl > 0 && drinkMl < MIN_DRINK_ML) {
-    return ['drinkMl', DRINK_MESSAGE];
   }
   const lossKg = beforeKg - afterKg;
   if (Math.abs(lossKg) > MAX_LOSS_FRACTION * beforeKg) {
@@ -91,12 +115,18 @@ export function createSweatTestSchema(
   profileWeightKg: number,
 ): z.ZodType<SweatTestResult, SweatTestInput> {
   return inputSchema.transform((input, context) => {
-    const result = computeResult(input, profileWeightKg);
-    if (!Array.isArray(result)) {
-      return result;
+    const rejectInput = (errors: InputError[]): never => {
+      errors.forEach(([field, message]) =>
+        context.addIssue({ code: 'custom', path: [field], message }),
+      );
+      return z.NEVER;
+    };
+    const measurements = parseMeasurements(input);
+    if (Array.isArray(measurements)) {
+      return rejectInput(measurements);
     }
-    context.addIssue({ code: 'custom', path: [result[0]], message: result[1] });
-    return z.NEVER;
+    const result = computeResult(measurements, input.isHotDay, profileWeightKg);
+    return Array.isArray(result) ? rejectInput([result]) : result;
   });
 }
 

@@ -16,6 +16,7 @@ import { useSchedule } from '../training/useSchedule';
 export interface PlanOwner {
   playerId: string;
   displayName: string;
+  birthYear: number | null;
   today: DateKey;
   /** False for a parent or coach, who can only read. */
   isEditable: boolean;
@@ -59,7 +60,7 @@ export function usePlanSources(playerId: string): PlanSourcesResult {
         : null,
     [status, weightKg, birthYear, stored.settings, schedule, adjustments.records, wellness.record],
   );
-  return { owner: { playerId, displayName, today, isEditable }, sources, status };
+  return { owner: { playerId, displayName, birthYear, today, isEditable }, sources, status };
 }
 
 /** Returns the minutes after midnight where the player is. */

@@ -1,7 +1,12 @@
 import { exclusionsFormSchema, weightFormSchema } from '../forms';
-import { getHydrationStatus, listDailyTotals } from '../hydration';
+import {
+  getBaseDrinkTarget,
+  getHydrationStatus,
+  getPlanDrinkTarget,
+  listDailyTotals,
+} from '../hydration';
 import { createSweatTestSchema, formatRehydrationAdvice } from '../sweatTest';
-import { DATE } from './fixtures';
+import { buildPlan, DATE } from './fixtures';
 
 describe('sweat test', () => {
   const input = {
@@ -24,6 +29,13 @@ describe('sweat test', () => {
     });
     expect(formatRehydrationAdvice(data, 650)).toMatch('750 ml in all over the next 2 hours');
     expect(formatRehydrationAdvice({ ...data, rehydrationMl: 2400 }, 750)).toMatch('4 hours');
+  });
+
+  test('an empty form reports every field at once', () => {
+    const blankFields = { weightBefore: '', weightAfter: '', drinkMl: '', durationMin: '' };
+    expect(parseTest(blankFields).error.issues.flatMap(({ path }) => path)).toEqual(
+      Object.keys(blankFields),
+    );
   });
 
   test('pounds give the same rate', () => {
@@ -67,13 +79,21 @@ test('the allergy question needs an explicit answer', () => {
   ).toEqual([false, true]);
 });
 
+test.each([8, 12, 15])('without a weight, the target at age %i is that of a rest day', age => {
+  const plan = buildPlan([], { age });
+  const { targetMl, limitMlPerHour } = getPlanDrinkTarget(plan);
+  expect(getBaseDrinkTarget(plan.profile.birthYear, DATE)).toMatchObject({
+    targetMl,
+    limitMlPerHour,
+  });
+});
+
 describe('the bottle', () => {
   const nowMs = 86_400_000;
   const getStatus = (volumeMl, ageMin = 120) =>
     getHydrationStatus(
       [{ date: DATE, volumeMl, updatedAt: nowMs - ageMin * 60_000 }],
-      1500,
-      750,
+      { targetMl: 1500, limitMlPerHour: 750 },
       nowMs,
     );
 

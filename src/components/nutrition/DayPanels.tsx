@@ -12,26 +12,19 @@ import { useNutritionWrites } from '../../hooks/nutrition/useNutritionWrites';
 import type { PlanOwner } from '../../hooks/nutrition/usePlanSources';
 import type { NutritionPanel } from '../../routes/nutrition';
 import { type DaySelection, DaySelector } from './DaySelector';
-import { DrinksPanel } from './DrinksPanel';
 import { PackingPanel } from './PackingPanel';
-import { PanelTabs } from './PanelTabs';
 import { PlanPanel } from './PlanPanel';
 
 interface Props {
   owner: PlanOwner;
   sources: PlanSources;
-  initialPanel?: NutritionPanel;
+  panel: Exclude<NutritionPanel, 'drinks'>;
   initialDayOffset?: number;
 }
 
-export function NutritionPanels({
-  owner,
-  sources,
-  initialPanel = 'plan',
-  initialDayOffset = 0,
-}: Props): ReactNode {
+/** The plan and the packing list, which share the selected day. */
+export function DayPanels({ owner, sources, panel, initialDayOffset = 0 }: Props): ReactNode {
   const { saveAdjustment } = useNutritionWrites();
-  const [panel, setPanel] = useState(initialPanel);
   const [selection, setSelection] = useState<DaySelection>({ dayOffset: initialDayOffset });
   const [exampleSwaps, setExampleSwaps] = useState<DishSwap[]>([]);
   const { dayOffset, exampleDayType } = selection;
@@ -51,16 +44,11 @@ export function NutritionPanels({
 
   return (
     <>
-      <PanelTabs panel={panel} onChange={setPanel} />
-      {panel === 'drinks' ? (
-        <DrinksPanel owner={owner} plan={getScheduledPlan(sources, owner.today)} />
-      ) : (
-        <DaySelector
-          selection={selection}
-          scheduledDayType={scheduledPlan.dayType}
-          onChange={setSelection}
-        />
-      )}
+      <DaySelector
+        selection={selection}
+        scheduledDayType={scheduledPlan.dayType}
+        onChange={setSelection}
+      />
       {panel === 'plan' && (
         <PlanPanel
           key={date}
