@@ -7,13 +7,13 @@ import type { DrinkLog } from './schemas';
 
 const REST_DAY_DRINK_COUNT = 5;
 
-export interface DrinkTarget {
+interface DrinkTarget {
   targetMl: number;
   limitMlPerHour: number;
   reason: string;
 }
 
-export interface HydrationStatus {
+interface HydrationStatus {
   totalMl: number;
   /** Stops at 1, so that going over the target earns nothing. */
   fillFraction: number;

@@ -22,7 +22,7 @@ export interface PackingItem {
   occasion?: string;
 }
 
-export interface PackingList {
+interface PackingList {
   title: string;
   exclusions: string;
   dayLabel: string;

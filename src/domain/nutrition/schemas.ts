@@ -4,7 +4,7 @@ import { defineCollection, idSchema, instantSchema, type RecordOf } from '../com
 import { sessionSchema } from '../training/schemas';
 
 export const dietSchema = z.enum(['any', 'noPork', 'vegetarian', 'vegan']);
-export type Diet = z.infer<typeof dietSchema>;
+type Diet = z.infer<typeof dietSchema>;
 
 export const DIET_LABELS: Record<Diet, string> = {
   any: 'Everything',
