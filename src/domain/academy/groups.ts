@@ -10,7 +10,7 @@ export const MAX_PLAYER_GROUP_COUNT = 10;
 export const MAX_ACADEMY_GROUP_COUNT = 500;
 
 /** `groups/{groupId}`, written only by the server. The id contains no underscore. */
-export const groupSchema = z.object({
+const groupSchema = z.object({
   academyId: idSchema,
   name: createTextSchema(60, 'Enter a name for the group.'),
   coachIds: z.array(idSchema),
