@@ -37,6 +37,8 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
         await page.clock.install({ time });
       }
       await page.goto(`/app.html${account ? `?account=${encodeURIComponent(account.email)}` : ''}`);
+      // The entry point renders after the sign-in, which a reload would otherwise cancel.
+      await page.locator('#root > *').waitFor({ state: 'attached' });
       return page;
     });
     await Promise.all(pages.map(page => page.context().close()));
