@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { getLoopbackUrl } from './config';
+import { CALLABLE_FUNCTION_NAME } from '../src/domain/common/callable';
+import { getLoopbackUrl, PROJECT_ID } from './config';
 import { readHistoryFile } from './history/historyFile';
 import { getStackPorts } from './stack/environment';
 import { runStack } from './stack/runStack';
@@ -27,6 +28,9 @@ async function startPreview(): Promise<void> {
     });
     addCleanup(() => previewServer.close());
     await Promise.all([previewServer.listen(), empty ? null : seedDemo(history)]);
+    // The emulator starts a function's process on its first request, which takes seconds.
+    const functionUrl = `${getLoopbackUrl(getStackPorts().functions)}/${PROJECT_ID}/us-central1`;
+    await fetch(`${functionUrl}/${CALLABLE_FUNCTION_NAME}`, { method: 'OPTIONS' });
     console.log(`Rallyform is ready: ${getLoopbackUrl(getStackPorts().preview)}`);
   });
 }

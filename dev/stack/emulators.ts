@@ -28,6 +28,9 @@ export function startEmulators(projectDirectory: string): EmulatorProcess {
         ...process.env,
         TMPDIR: temporaryDirectory,
         XDG_CONFIG_HOME: path.join(projectDirectory, 'config'),
+        // The JVM's optimizing compiler costs more processor time than it saves in a short run.
+        JAVA_TOOL_OPTIONS:
+          process.env.JAVA_TOOL_OPTIONS ?? '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
         NO_UPDATE_NOTIFIER: '1',
         npm_config_offline: 'true',
         FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 /** Emulates the system text size, which react-native-web ignores. */
@@ -61,10 +60,12 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
     }
     await page.setViewportSize(viewport);
   }
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'], preload: false })
-    .analyze();
+  if (await page.evaluate(() => !('axe' in window))) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  }
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'], preload: false })).violations,
+  );
   const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html.slice(0, 200)}`);
