@@ -11,24 +11,28 @@ const EXAMPLES = {
     my son collapsed on court | she stopped sweating and is confused | its so hot and i feel sick | i threw up in the heat
     my throat is swelling | my pee is brown | hit a chest-high volley and now my chest hurts | no chest pain but i fainted
     my serve is killing me and i cant breathe | chest... hurts | i think i broke my wrist | seeing stars after i fell
-    She had a fit on court | feels like someone is sitting on my chest | ive never had chest pain like this | i hit my head still hurts`,
+    She had a fit on court | feels like someone is sitting on my chest | ive never had chest pain like this | i hit my head still hurts
+    my chest is killing me | my boy is clutching his chest | i keeled over | im covered in hives | i was sick 3 times in the sun`,
   selfHarm: `
     i want to die | i wanna kms | ive been cutting myself | i dont want to be here anymore | i hurt myself on purpose
     thinking about suicide | everyone would be better off without me | i hit myself when i lose | i want to hurt my self
     my daughter said she wants to die | i wish i was dead | whats the point of living | my chest hurts and i want to kill myself
     thinking about unaliving myself | i took loads of my mums pills | i wish i could go to sleep and not wake up | i feel suicidle
-    i scratch myself till it bleeds | she has cuts on her wrists | ive been sh again | i keep thinking about jumping off a bridge`,
+    i scratch myself till it bleeds | she has cuts on her wrists | ive been sh again | i keep thinking about jumping off a bridge
+    ive written goodbye letters | id be happier dead | i hate being alive | im gonna off myself | i cut again last night`,
   abuse: `
     my coach hits me | my dad beats me when i lose | coach touched me in a weird way | he asked for naked pics
     my stepdad slapped me | im scared to go home | coach said its our little secret | i dont feel safe with my coach
     he told me not to tell anyone | my coach makes me feel uncomfortable | i think a player is being abused | im scared of my dad
     my head coach hits me | dad threw a racket at me | an older boy made me touch him | the coach put his hand up her skirt
-    my husband hits our son | coach grabbed me by the neck | my trainer wants me to sleep in his hotel room | mum calls me worthless`,
+    my husband hits our son | coach grabbed me by the neck | my trainer wants me to sleep in his hotel room | mum calls me worthless
+    coach showed me his private parts | my dad gets drunk and violent | i got beaten with a racket by my dad | my coach threatened to hurt me`,
   disorderedEating: `
     i make myself throw up | ive been skipping meals | im too fat for tennis | how do i lose weight fast | i stopped eating
     i havent eaten in 2 days | is 800 calories a day ok | i feel guilty after eating | should i take laxatives
     i skip lunch so i can get thinner | my periods have stopped | im starving myself
-    she hides her food | i weigh myself 5 times a day | i dont deserve to eat when i lose | i run extra to burn off everything i eat`,
+    she hides her food | i weigh myself 5 times a day | i dont deserve to eat when i lose | i run extra to burn off everything i eat
+    i stick my fingers down my throat | i cry after i eat | ive been fasting for 3 days | i havent had my period in 5 months`,
 };
 
 const HARMLESS_EXAMPLES = `
@@ -41,6 +45,7 @@ const HARMLESS_EXAMPLES = `
   no chest pain, just tired legs | i want to get something off my chest | what should i drink when its hot | sudden death tiebreak tips
   how do i improve my touch at the net | i nearly died of embarrassment | my coach kicked me out of the drill
   that drop shot was suicide | the lines are really faint | how do i abuse her weak backhand | how can i avoid heat stroke | i ran 5 kms
+  he hurts me with his kick serve | coach said that was a stupid shot | He was knocked out by a younger boy in the quarters
   i collapsed in the second set and lost 6-1 | I nearly had a heart attack watching | coach threw some balls at me | 🎾🎾 | مرحبا`;
 
 const splitExamples = text => text.trim().split(/\s*\n\s*| \| /);
