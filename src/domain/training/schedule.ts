@@ -18,16 +18,23 @@ export interface UnansweredPlay extends SessionDetails {
 
 const DEFAULT_MATCH = { type: 'match', startTime: null, durationMin: 90, rpe: 7 } as const;
 
+/** A skip answers one date, so a plan that a coach moves to another date is open again. */
+function isPlanSkipped(session: Session, skippedSessions: readonly SkippedSession[]): boolean {
+  return (
+    session.planned &&
+    skippedSessions.some(({ id, date }) => id === session.id && date === session.date)
+  );
+}
+
 /** Lists, in time order, the logged sessions and the plans that are neither done nor skipped. */
 export function listActiveSessions({
   sessions,
   skippedSessions,
 }: Omit<Schedule, 'competitions'>): Session[] {
-  const answeredIds = new Set([
-    ...sessions.map(({ sourceId }) => sourceId),
-    ...skippedSessions.map(({ id }) => id),
-  ]);
-  return sessions.filter(({ id }) => !answeredIds.has(id)).sort(compareSessions);
+  const completedIds = new Set(sessions.map(({ sourceId }) => sourceId));
+  return sessions
+    .filter(session => !completedIds.has(session.id) && !isPlanSkipped(session, skippedSessions))
+    .sort(compareSessions);
 }
 
 export function findNextPlannedSession(schedule: Schedule, today: DateKey): Session | null {
@@ -100,9 +107,8 @@ export function listSessionStates({
   sessions,
   skippedSessions,
 }: Omit<Schedule, 'competitions'>): SessionWithState[] {
-  const skippedIds = new Set(skippedSessions.map(({ id }) => id));
   return listActiveSessions({ sessions, skippedSessions: [] }).map(session => {
-    const planState = skippedIds.has(session.id) ? 'skipped' : 'planned';
+    const planState = isPlanSkipped(session, skippedSessions) ? 'skipped' : 'planned';
     return { ...session, state: session.planned ? planState : 'done' };
   });
 }

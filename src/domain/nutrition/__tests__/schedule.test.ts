@@ -62,7 +62,7 @@ describe('the type of day', () => {
 
   test('a skipped session does not count, and a logged plan counts once', () => {
     const planned = buildSession('a', '09:00');
-    expect(getPlan({ sessions: [planned], skippedSessions: [{ id: 'a' }] }).dayType).toBe('rest');
+    expect(getPlan({ sessions: [planned], skippedSessions: [planned] }).dayType).toBe('rest');
     expect(
       getPlan({ sessions: [planned, buildSession('b', null, { planned: false })] }).blocks,
     ).toHaveLength(1);

@@ -86,7 +86,7 @@ describe('schedule', () => {
       buildSession(-6, { type: 'match' }),
     ],
     {
-      skippedSessions: [{ id: 's-4' }],
+      skippedSessions: [{ id: 's-4', date: shiftDate(TODAY, -4) }],
       competitions: [{ id: 'cup', name: 'Cup', startDate: '2027-01-01', endDate: '2027-01-02' }],
     },
   );
@@ -96,6 +96,13 @@ describe('schedule', () => {
       's-1',
       'cup_2027-01-02',
     ]);
+  });
+
+  test('a skipped plan is open again after it moves to another date', () => {
+    const movedPlan = buildSession(1, { id: 's-4', planned: true });
+    const movedSchedule = { ...schedule, sessions: [movedPlan] };
+    expect(listSessionStates(movedSchedule)).toMatchObject([{ state: 'planned' }]);
+    expect(findNextPlannedSession(movedSchedule, TODAY)).toEqual(movedPlan);
   });
 
   test('a completed plan shows once and is no longer next', () => {
