@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { radii, spacing, type Tone, tones } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
@@ -43,6 +43,12 @@ export function Banner({ message, title, tone = 'neutral', icon, action }: Props
 
 /** Renders the failure of an action, or nothing. */
 export function ErrorBanner({ message }: { message: string | null | undefined }): ReactNode {
+  // VoiceOver and TalkBack do not announce a view because it has role="alert".
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
   return message ? <Banner tone="red" message={message} /> : null;
 }
 

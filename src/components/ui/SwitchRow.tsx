@@ -30,7 +30,8 @@ export function SwitchRow({ label, hint, value, onChange }: Props): ReactNode {
         ) : null}
       </Touchable>
       <Switch
-        aria-label={label}
+        // Unlike View, Switch does not translate aria-label for the native control.
+        accessibilityLabel={label}
         value={value}
         onValueChange={nextValue => {
           onChange(nextValue);
