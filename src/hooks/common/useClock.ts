@@ -22,22 +22,23 @@ function subscribeToClock(notify: () => void): () => void {
   };
 }
 
+function getCurrentMinuteMs(): number {
+  return Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE;
+}
+
 export function getDeviceTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
 /** Returns the current time in epoch milliseconds, rounded down to the minute. */
 export function useNow(): number {
-  return useSyncExternalStore(
-    subscribeToClock,
-    () => Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE,
-  );
+  return useSyncExternalStore(subscribeToClock, getCurrentMinuteMs);
 }
 
 /** Returns today's date in `timeZone`, or in the device's zone, and re-renders at midnight. */
 export function useToday(timeZone?: string): DateKey {
   return useSyncExternalStore(subscribeToClock, () =>
-    timeZone ? toZonedDateKey(Date.now(), timeZone) : toDateKey(Date.now()),
+    timeZone ? toZonedDateKey(getCurrentMinuteMs(), timeZone) : toDateKey(Date.now()),
   );
 }
 
