@@ -46,6 +46,14 @@ test('acceptance check 11: with the assistant unreachable, the error shows and t
   await fillField(page, 'Your question', 'x'.repeat(2001));
   await tapButton(page, 'Send');
   await expect(findText(page, 'Use 2000 characters or fewer')).toBeVisible();
+
+  await tapButton(page, 'Clear chat');
+  await tapButton(page, 'Clear');
+  await expect(page.getByRole('button', { name: 'Match strategy' })).toBeVisible();
+  await setDevSetting(page, 'network', 'online');
+  await sendQuestion(page, 'Any tips?');
+  await expect(findText(page, 'The attached week has a load of 540')).toHaveCount(1);
+  await expect(findText(page, /cant breath|killing me|How do I beat/)).toHaveCount(0);
 });
 
 test("acceptance check 8: a parent's assessment is not visible on the coach's player profile", async ({
@@ -54,10 +62,10 @@ test("acceptance check 8: a parent's assessment is not visible on the coach's pl
   const [
     {
       coach,
-      players: [player],
+      players: [player, uncachedPlayer],
     },
     parent,
-  ] = await Promise.all([createTestAcademy({ playerCount: 1 }), createTestAccount('parent')]);
+  ] = await Promise.all([createTestAcademy({ playerCount: 2 }), createTestAccount('parent')]);
   await linkTestParent(player, parent);
   const page = await openApp(parent);
   await openTab(page, 'Assessments');
@@ -89,9 +97,13 @@ test("acceptance check 8: a parent's assessment is not visible on the coach's pl
   );
 
   await openTab(coachPage, 'Ask');
+  await expect(coachPage.getByRole('button', { name: 'Recovery' })).toBeVisible();
   await tapButton(coachPage, 'Attach a player');
-  await tapButton(coachPage.getByRole('dialog'), new RegExp(player.displayName));
-  await expect(coachPage.getByRole('button', { name: /last 7 days/ })).toBeVisible();
+  await setDevSetting(coachPage, 'network', 'stalled');
+  await tapButton(coachPage.getByRole('dialog'), new RegExp(uncachedPlayer.displayName));
+  await expect(coachPage.getByRole('button', { name: /waiting for their week/ })).toBeVisible();
   await tapButton(coachPage, 'Recovery');
+  await setDevSetting(coachPage, 'network', 'online');
+  await expect(coachPage.getByRole('button', { name: /last 7 days/ })).toBeVisible();
   await expect(findText(coachPage, 'The attached week has a load of 0')).toBeVisible();
 });

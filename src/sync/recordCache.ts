@@ -104,6 +104,7 @@ export async function openRecordCache(
         failure: null,
         ...getResult(key),
         selection,
+        isMemoryOnly: (spec.limit ?? 0) > (spec.maxPersistedLimit ?? Infinity),
         ...changes,
       });
     },

@@ -28,6 +28,7 @@ export interface CachedResult<Fields = unknown> {
   /** When the server last confirmed `records`; null if it never has. */
   syncedAt: number | null;
   failure: FailureKind | null;
+  isMemoryOnly?: boolean;
 }
 
 interface KeyedResult {
@@ -46,7 +47,7 @@ interface StoredPart extends KeyedResult {
 export interface ResultStorage {
   /** Returns the most recently confirmed results and removes all other entries. */
   readResults(): Promise<KeyedResult[]>;
-  /** Removes the stored result when `result` is unconfirmed or has an oversized part. */
+  /** Removes the stored result when `result` is unconfirmed, is memory-only or has an oversized part. */
   writeResult(key: RecordsKey, result: CachedResult): Promise<void>;
   eraseResults(): Promise<void>;
 }
@@ -108,7 +109,8 @@ export function createResultStorage(storage: KeyValueStorage, userId: string): R
       }));
     },
     async writeResult(key, result) {
-      const texts = result.syncedAt === null ? [] : serializeParts(key, result);
+      const texts =
+        result.syncedAt === null || result.isMemoryOnly ? [] : serializeParts(key, result);
       const operations = texts.map((text, partIndex) => {
         storedKeys.add(getPartKey(key, partIndex));
         return storage.setItem(getPartKey(key, partIndex), text);

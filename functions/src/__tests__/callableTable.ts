@@ -224,6 +224,6 @@ export const CALLABLE_TABLE = [
       context: null,
     }),
   ],
-  ['clearChat', SIGNED_IN, buildEmptyInput],
+  ['clearChat', SIGNED_IN, () => ({ maxCreatedAt: Date.now() })],
   ['requestGuidance', ['parent'], fixture => ({ assessmentId: fixture.parentAssessmentId })],
 ];

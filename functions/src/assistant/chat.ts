@@ -10,6 +10,7 @@ import {
 import { buildScopedId } from '../../../src/domain/common/records';
 import { classifyMessage } from '../../../src/domain/safety/classifyMessage';
 import { getSafetyReply } from '../../../src/domain/safety/replies';
+import { drainQuery } from '../core/drainQuery';
 import { createRefusal } from '../core/errors';
 import {
   getCollectionRef,
@@ -28,17 +29,19 @@ const HISTORY_MESSAGE_COUNT = 13;
 /** Returns the reply that counts, which is the earlier one when two attempts overlap. */
 function storeReply(
   userId: string,
-  replyId: string,
+  questionId: string,
   text: string,
   createdAt: number,
 ): Promise<string> {
+  const replyId = getReplyId(questionId);
   return getDatabase().runTransaction(async transaction => {
-    const [user, storedReply] = await Promise.all([
+    const [user, question, storedReply] = await Promise.all([
       readRecord(usersCollection, userId, transaction),
+      readRecord(chatMessagesCollection, questionId, transaction),
       readRecord(chatMessagesCollection, replyId, transaction),
     ]);
-    // The account can be deleted while the model answers.
-    if (!storedReply && user && !user.isDeleting) {
+    // The chat can be cleared or the account deleted while the model answers.
+    if (!storedReply && question && user && !user.isDeleting) {
       transaction.create(getDocumentRef(chatMessagesCollection, replyId), {
         userId,
         role: 'assistant',
@@ -62,9 +65,8 @@ export const askAssistantHandler = createUserHandler(
     if (!questionId.startsWith(buildScopedId(user.id, ''))) {
       throw createRefusal('foreignQuestionId', "This question isn't yours.");
     }
-    const replyId = getReplyId(questionId);
     const [storedReply, recentMessages] = await Promise.all([
-      readRecord(chatMessagesCollection, replyId),
+      readRecord(chatMessagesCollection, getReplyId(questionId)),
       readRecords(chatMessagesCollection, messages =>
         messages
           .where('userId', '==', user.id)
@@ -80,20 +82,21 @@ export const askAssistantHandler = createUserHandler(
       user,
       buildChatPrompt(user.role, context?.days ?? [], pairMessages(recentMessages), message),
     );
-    return { text: await storeReply(user.id, replyId, text, createdAt) };
+    return { text: await storeReply(user.id, questionId, text, createdAt) };
   },
 );
 
 export const clearChatHandler = createUserHandler(
   clearChatCallable,
   ALL_ROLES,
-  async (_input, user) => {
-    const { docs } = await getCollectionRef(chatMessagesCollection)
-      .where('userId', '==', user.id)
-      .select()
-      .get();
-    const writer = getDatabase().bulkWriter();
-    await Promise.all([...docs.map(({ ref }) => writer.delete(ref)), writer.close()]);
+  async ({ maxCreatedAt }, user) => {
+    await drainQuery(
+      getCollectionRef(chatMessagesCollection)
+        .where('userId', '==', user.id)
+        .where('createdAt', '<=', maxCreatedAt)
+        .orderBy('createdAt', 'desc'),
+      (batch, reference) => batch.delete(reference),
+    );
     return {};
   },
 );

@@ -3,10 +3,21 @@ import {
   requestGuidanceCallable,
 } from '../../../src/domain/assistant/parentAssessment';
 import { createRefusal } from '../core/errors';
-import { getDocumentRef, readRecord } from '../core/firebase';
+import { getDatabase, getDocumentRef, readRecord } from '../core/firebase';
 import { createUserHandler } from '../core/handlers';
 import { generateReply } from './model';
 import { buildGuidancePrompt } from './prompts';
+
+/** Returns the earlier guidance when two requests overlap. A deleted assessment stays deleted. */
+function storeGuidance(assessmentId: string, guidance: string): Promise<string> {
+  return getDatabase().runTransaction(async transaction => {
+    const assessment = await readRecord(parentAssessmentsCollection, assessmentId, transaction);
+    if (assessment?.guidance === null) {
+      transaction.update(getDocumentRef(parentAssessmentsCollection, assessmentId), { guidance });
+    }
+    return assessment?.guidance ?? guidance;
+  });
+}
 
 export const requestGuidanceHandler = createUserHandler(
   requestGuidanceCallable,
@@ -21,7 +32,6 @@ export const requestGuidanceHandler = createUserHandler(
       return { guidance: assessment.guidance };
     }
     const guidance = await generateReply(user, buildGuidancePrompt(assessment.answers));
-    await getDocumentRef(parentAssessmentsCollection, assessmentId).update({ guidance });
-    return { guidance };
+    return { guidance: await storeGuidance(assessmentId, guidance) };
   },
 );

@@ -47,7 +47,12 @@ export const askAssistantCallable = defineCallable(
   MODEL_CALL_TIMEOUT_MS,
 );
 
-export const clearChatCallable = defineCallable('clearChat', emptySchema, emptySchema);
+/** `maxCreatedAt` keeps a replayed call from deleting messages that were written after it. */
+export const clearChatCallable = defineCallable(
+  'clearChat',
+  z.object({ maxCreatedAt: instantSchema }),
+  emptySchema,
+);
 
 /** A question has one reply id, so a retry cannot add a second reply. */
 export function getReplyId(questionId: string): string {

@@ -37,6 +37,8 @@ export interface QuerySpec<Fields> {
   filters?: QueryFilter[];
   orderBy?: [field: string, direction: 'asc' | 'desc'];
   limit?: number;
+  /** A result with a higher `limit` stays in memory and is not written to device storage. */
+  maxPersistedLimit?: number;
 }
 
 export function buildDocumentQuery<Fields>(

@@ -1,22 +1,25 @@
 import { useMemo, useState } from 'react';
-import { buildChatQuery, buildQuestionCreation } from '../../db/chatMessages';
+import {
+  buildChatDeletion,
+  buildChatQuery,
+  buildQuestionCreation,
+  CHAT_PAGE_SIZE,
+} from '../../db/chatMessages';
 import { generateScopedId } from '../../db/ids';
 import {
   askAssistantCallable,
   ASSISTANT_UNAVAILABLE_MESSAGE,
-  type ChatContext,
   type ChatMessage,
   pairMessages,
 } from '../../domain/assistant/chat';
 import { AppError } from '../../domain/common/errors';
 import { classifyMessage } from '../../domain/safety/classifyMessage';
 import { getSafetyReply } from '../../domain/safety/replies';
+import { useAccount } from '../common/useAccount';
 import { useCallable } from '../common/useCallable';
 import { type PagedRecordsResult, usePagedRecords } from '../common/useRecords';
 import { useCurrentUser } from '../common/useUser';
-import { useEnqueueWrite } from '../common/useWriteQueue';
-
-const PAGE_SIZE = 30;
+import { type ChatAttachment, useAttachmentResolver } from './useChatAttachment';
 
 export interface Reply {
   state: 'pending' | 'answered' | 'safety' | 'failed';
@@ -32,15 +35,18 @@ export interface Chat extends PagedRecordsResult<ChatEntry> {
   /** Resolves when the question is on disk. The reply follows in `records`. */
   sendQuestion(text: string): Promise<void>;
   requestReply(question: ChatMessage): Promise<void>;
+  clearChat(): Promise<void>;
 }
 
+const PENDING_REPLY: Reply = { state: 'pending', text: '' };
 const UNAVAILABLE_REPLY: Reply = { state: 'failed', text: ASSISTANT_UNAVAILABLE_MESSAGE };
 
-export function useChat(context: ChatContext | null): Chat {
+export function useChat(attachment: ChatAttachment | null): Chat {
   const { id: userId, role } = useCurrentUser();
-  const enqueueWrite = useEnqueueWrite();
+  const { enqueueWrite, replayItems } = useAccount().writeQueue;
+  const resolveAttachment = useAttachmentResolver(attachment);
   const askAssistant = useCallable(askAssistantCallable);
-  const messages = usePagedRecords(buildChatQuery(userId), PAGE_SIZE);
+  const messages = usePagedRecords(buildChatQuery(userId), CHAT_PAGE_SIZE);
   const [attemptsById, setAttemptsById] = useState<Record<string, Reply>>({});
 
   const records = useMemo(
@@ -63,17 +69,25 @@ export function useChat(context: ChatContext | null): Chat {
   const setAttempt = (questionId: string, reply: Reply): void =>
     setAttemptsById(attempts => ({ ...attempts, [questionId]: reply }));
 
-  async function requestReply({ id, text, createdAt }: ChatMessage): Promise<void> {
-    setAttempt(id, { state: 'pending', text: '' });
+  async function fetchReply({ id, text, createdAt }: ChatMessage): Promise<Reply> {
+    // The server stores a reply only for a stored question, so the queue is sent first.
+    const [week] = await Promise.all([resolveAttachment(), replayItems()]);
+    if (week && week.status !== 'ready') {
+      return UNAVAILABLE_REPLY;
+    }
     try {
-      setAttempt(id, {
-        state: 'answered',
-        ...(await askAssistant({ questionId: id, createdAt, message: text, context })),
-      });
+      const context = week && { playerId: week.playerId, days: week.days };
+      const reply = await askAssistant({ questionId: id, createdAt, message: text, context });
+      return { state: 'answered', text: reply.text };
     } catch (error) {
       const userMessage = error instanceof AppError && error.details.userMessage;
-      setAttempt(id, userMessage ? { state: 'failed', text: userMessage } : UNAVAILABLE_REPLY);
+      return userMessage ? { state: 'failed', text: userMessage } : UNAVAILABLE_REPLY;
     }
+  }
+
+  async function requestReply(question: ChatMessage): Promise<void> {
+    setAttempt(question.id, PENDING_REPLY);
+    setAttempt(question.id, await fetchReply(question));
   }
 
   async function sendQuestion(text: string): Promise<void> {
@@ -87,12 +101,18 @@ export function useChat(context: ChatContext | null): Chat {
       createdAt,
       updatedAt: createdAt,
     };
-    setAttempt(question.id, { state: 'pending', text: '' });
+    setAttempt(question.id, PENDING_REPLY);
     await enqueueWrite(buildQuestionCreation(question));
     if (!classifyMessage(text)) {
       void requestReply(question);
     }
   }
 
-  return { ...messages, records, sendQuestion, requestReply };
+  async function clearChat(): Promise<void> {
+    if (messages.records.length > 0) {
+      await enqueueWrite(buildChatDeletion(messages.records));
+    }
+  }
+
+  return { ...messages, records, sendQuestion, requestReply, clearChat };
 }

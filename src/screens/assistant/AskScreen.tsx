@@ -3,36 +3,34 @@ import { AttachmentControl } from '../../components/assistant/AttachmentControl'
 import { ChatComposer } from '../../components/assistant/ChatComposer';
 import { Conversation } from '../../components/assistant/Conversation';
 import { ConfirmationPrompt, IconButton, Screen } from '../../components/ui';
-import { type ChatContext, clearChatCallable } from '../../domain/assistant/chat';
 import { useChat } from '../../hooks/assistant/useChat';
-import { useChatContext } from '../../hooks/assistant/useChatContext';
-import { useCallable } from '../../hooks/common/useCallable';
+import { type ChatAttachment, useChatAttachment } from '../../hooks/assistant/useChatAttachment';
 import { usePlayerSummary } from '../../hooks/common/usePlayers';
 import { useCurrentUser } from '../../hooks/common/useUser';
 
-interface ContextSourceProps {
+interface AttachmentLoaderProps {
   playerId: string;
-  onChange(context: ChatContext | null): void;
+  onChange(attachment: ChatAttachment | null): void;
 }
 
 /** A sibling of the chat, so that attaching a player does not remount it and lose typed text. */
-function ContextSource({ playerId, onChange }: ContextSourceProps): null {
-  const context = useChatContext(playerId);
+function AttachmentLoader({ playerId, onChange }: AttachmentLoaderProps): null {
+  const attachment = useChatAttachment(playerId);
   useLayoutEffect(() => {
-    onChange(context);
+    onChange(attachment);
     return () => onChange(null);
-  }, [context, onChange]);
+  }, [attachment, onChange]);
   return null;
 }
 
 export function AskScreen(): ReactNode {
   const user = useCurrentUser();
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const { record: attachedPlayer } = usePlayerSummary(selectedId ?? user.id);
-  const [context, setContext] = useState<ChatContext | null>(null);
+  const selectedPlayer = usePlayerSummary(selectedId ?? '').record;
+  const attachedId = user.role === 'player' ? user.id : selectedPlayer?.id;
+  const [attachment, setAttachment] = useState<ChatAttachment | null>(null);
   const [isClearPromptOpen, setIsClearPromptOpen] = useState(false);
-  const chat = useChat(context);
-  const clearChat = useCallable(clearChatCallable);
+  const chat = useChat(attachment);
 
   return (
     <Screen
@@ -50,19 +48,19 @@ export function AskScreen(): ReactNode {
       }
       footer={
         <>
-          <AttachmentControl context={context} onChange={setSelectedId} />
+          <AttachmentControl attachment={attachment} onChange={setSelectedId} />
           <ChatComposer onSend={chat.sendQuestion} />
         </>
       }
     >
-      {attachedPlayer && <ContextSource playerId={attachedPlayer.id} onChange={setContext} />}
+      {attachedId ? <AttachmentLoader playerId={attachedId} onChange={setAttachment} /> : null}
       <Conversation chat={chat} />
       {isClearPromptOpen && (
         <ConfirmationPrompt
           title="Clear this chat?"
           message="All your questions and their answers are removed for good."
           confirmLabel="Clear"
-          onConfirm={() => clearChat({})}
+          onConfirm={chat.clearChat}
           onClose={() => setIsClearPromptOpen(false)}
         />
       )}

@@ -70,6 +70,16 @@ test('a restart opens the stored result, including an acknowledged write', async
   ]);
 });
 
+test.each([
+  [30, 1],
+  [60, 0],
+])('with maxPersistedLimit 30, limit %i stores %i entries', async (limit, expectedCount) => {
+  const { cache, storage } = await createHarness();
+  cache.updateResult({ ...spec, limit, maxPersistedLimit: 30 }, { records: [record], syncedAt: 1 });
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(storage.entries.size).toBe(expectedCount);
+});
+
 test('screens share one listener, which ends after it has been idle', async () => {
   const { queries, observers, unsubscribe } = await createLoadedHarness();
   const [firstObserver] = observers;

@@ -126,9 +126,20 @@ test('the quota and a missing endpoint stop the model but not the fixed reply', 
   });
   expect((await askQuestion(player, 'i passed out')).text).toContain('emergency number');
   expect(modelRequests).toHaveLength(1);
+});
 
-  await callHandler(clearChatHandler, player, {});
+test('clearChat deletes earlier messages and an in-flight reply, and keeps a later question', async () => {
+  const player = await createTestAccount('player');
+  await askQuestion(player, 'Answered');
+  const inFlightQuestion = await storeQuestion(player, 'In flight');
+  const input = { maxCreatedAt: inFlightQuestion.createdAt };
+  await callHandler(clearChatHandler, player, input);
+  await callHandler(askAssistantHandler, player, inFlightQuestion);
   expect(await listMessages(player)).toEqual([]);
+
+  await storeQuestion(player, 'Later');
+  await callHandler(clearChatHandler, player, input);
+  expect(await listMessages(player)).toMatchObject([{ text: 'Later' }]);
 });
 
 test('a coach can attach only a player they may see', async () => {
