@@ -16,7 +16,7 @@ import { deleteVideoCallable } from '../../../../src/domain/video/media';
 import { videosCollection } from '../../../../src/domain/video/schemas';
 import { getDatabase, readRecord } from '../../core/firebase';
 import { requireBucketConfig } from '../bucket';
-import { recountFeedback } from '../derivedFields';
+import { recountFeedback, removeFormerStaffFromVideos } from '../derivedFields';
 import { removeUserVideos } from '../userDeletion';
 
 jest.mock('firebase-functions/logger');
@@ -87,6 +87,18 @@ test("a coach's access to files and to the list follows the player's summary", a
   expect(await coach.signer.signDownload(video.objectKey)).toBeNull();
   await expectRefusal(coach.signer.signDeletion(`clips/${player.id}_missing`), 'noPlayerAccess');
   await waitUntil(async () => expect((await readVideo(video)).staffIds).toEqual([]));
+});
+
+test('former staff are removed from the videos of a large group without a trigger', async () => {
+  const [player, coach] = await createActors('coach');
+  const video = await storeReadyVideo({ playerId: player.id });
+  await waitUntil(async () => expect((await readVideo(video)).staffIds).toEqual([coach.id]));
+  await getDatabase()
+    .doc(`videos/${video.id}`)
+    .update({ staffIds: [coach.id, 'formerCoach'] });
+  const otherPlayerIds = Array.from({ length: 40 }, () => generateTestId('player'));
+  await removeFormerStaffFromVideos([...otherPlayerIds, player.id]);
+  expect((await readVideo(video)).staffIds).toEqual([coach.id]);
 });
 
 test("the feedback count excludes the player's replies and is the same after a repeated run", async () => {
