@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { InjurySeverity } from './alerts';
 import { injuryAlertSchema } from './schemas';
 
 const SIDED_BODY_AREAS = [
@@ -35,6 +36,11 @@ export function isUrgentBodyArea(bodyArea: string): boolean {
   return ['Head', 'Neck', 'Chest'].includes(bodyArea);
 }
 
+/** A low alert allows "train as planned", which must not follow the advice to stop playing. */
+export function getStoredSeverity(bodyArea: string, severity: InjurySeverity): InjurySeverity {
+  return severity === 'low' && isUrgentBodyArea(bodyArea) ? 'medium' : severity;
+}
+
 function formatBodyArea(bodyArea: string, side: (typeof BODY_SIDES)[number] | null): string {
   if (!side || !hasBodySide(bodyArea)) {
     return bodyArea;
@@ -52,8 +58,9 @@ export const injuryFormSchema = injuryAlertSchema
       .nullable()
       .pipe(z.enum(severitySchema.options, 'Choose how bad it is.')),
   })
-  .transform(({ bodyArea, side, ...values }) => ({
-    ...values,
+  .transform(({ bodyArea, side, severity, note }) => ({
     bodyArea: formatBodyArea(bodyArea, side),
+    severity: getStoredSeverity(bodyArea, severity),
+    note,
   }));
 export type InjuryFormOutput = z.output<typeof injuryFormSchema>;

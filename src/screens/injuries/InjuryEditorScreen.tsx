@@ -12,6 +12,7 @@ import { type InjurySeverity, SEVERITY_LABELS } from '../../domain/injuries/aler
 import {
   BODY_AREAS,
   BODY_SIDES,
+  getStoredSeverity,
   hasBodySide,
   injuryFormSchema,
   isUrgentBodyArea,
@@ -28,6 +29,13 @@ const SEVERITY_HINTS: Record<InjurySeverity, string> = {
   medium: 'It hurts to play.',
   high: "Can't play, or it hurts even at rest.",
 };
+
+function getSeverityHint(bodyArea: string, severity: InjurySeverity): string {
+  const storedSeverity = getStoredSeverity(bodyArea, severity);
+  return storedSeverity === severity
+    ? SEVERITY_HINTS[severity]
+    : `Because of where it hurts, this is saved as ${SEVERITY_LABELS[storedSeverity]}.`;
+}
 
 export function InjuryEditorScreen({ route }: ScreenProps<'InjuryEditor'>): ReactNode {
   const { playerId } = route.params;
@@ -77,7 +85,7 @@ export function InjuryEditorScreen({ route }: ScreenProps<'InjuryEditor'>): Reac
                 label="How bad is it?"
                 layout="fill"
                 options={toChoiceOptions(SEVERITY_LABELS)}
-                hint={field.value ? SEVERITY_HINTS[field.value] : undefined}
+                hint={field.value ? getSeverityHint(watch('bodyArea'), field.value) : undefined}
               />
             )}
           </FormField>

@@ -13,6 +13,16 @@ test.each([
   });
 });
 
+test.each([
+  ['Head', 'low', 'medium'],
+  ['Chest', 'low', 'medium'],
+  ['Neck', 'high', 'high'],
+])('body area %s with severity %s is stored as %s', (bodyArea, severity, expectedSeverity) => {
+  expect(injuryFormSchema.parse({ bodyArea, side: null, severity, note: '' }).severity).toBe(
+    expectedSeverity,
+  );
+});
+
 test('each missing or oversized answer has its own message', () => {
   const input = { bodyArea: '', side: null, severity: null, note: 'x'.repeat(501) };
   expect(injuryFormSchema.safeParse(input).error.issues.map(({ message }) => message)).toEqual([
