@@ -33,6 +33,9 @@ const NAVIGATION_THEME: Theme = {
 
 const CONTAINER_PROPS = { theme: NAVIGATION_THEME, documentTitle: { enabled: false } };
 
+/** A constant element, so that an edit of the user does not render the root stack again. */
+const MAIN_NAVIGATOR = <MainNavigator />;
+
 /** Stays mounted through onboarding and deletion, when no background task is. */
 function SessionMonitor(): null {
   const showToast = useToast();
@@ -56,7 +59,7 @@ function SignedInNavigator(): ReactNode {
   return (
     <CurrentUserProvider value={user}>
       <NavigationContainer key={String(isOnboarded)} {...CONTAINER_PROPS}>
-        {isOnboarded ? <MainNavigator /> : <OnboardingNavigator user={user} />}
+        {isOnboarded ? MAIN_NAVIGATOR : <OnboardingNavigator user={user} />}
         <PasswordNoticeSheet user={user} />
         <SignInLinkPrompt />
       </NavigationContainer>

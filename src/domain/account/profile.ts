@@ -74,6 +74,18 @@ export function toProfileFormValues(details?: Partial<ProfileDetails>): ProfileF
   };
 }
 
+/** Omits the unedited fields, so that a queued edit cannot undo another phone's change to them. */
+export function getChangedDetails(
+  initial: ProfileDetails,
+  edited: ProfileDetails,
+): Partial<ProfileDetails> {
+  return Object.fromEntries(
+    Object.entries(edited).filter(
+      ([field, value]) => value !== initial[field as keyof ProfileDetails],
+    ),
+  );
+}
+
 export function getNextOnboardingStep({
   role,
   onboardingStep,

@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { GuardianApprovalForm } from '../../components/account/GuardianApprovalForm';
 import { ProfileFields } from '../../components/account/ProfileFields';
 import { Banner, EditorScreen, FormTextField, Sheet } from '../../components/ui';
 import {
   changeBirthYearCallable,
   createProfileFormSchema,
+  getChangedDetails,
   type ProfileDetails,
   toProfileFormValues,
 } from '../../domain/account/profile';
@@ -32,15 +33,19 @@ function ApprovalBanner(): ReactNode {
 }
 
 export function ProfileEditorScreen(): ReactNode {
-  const user = useCurrentUser();
+  const [initialUser] = useState(useCurrentUser());
   const today = useToday();
   const updateUser = useUpdateUser();
   const changeBirthYear = useCallable(changeBirthYearCallable);
   const [isApprovalOpen, setIsApprovalOpen] = useState(false);
+  const schema = useMemo(
+    () => createProfileFormSchema(initialUser.role, today),
+    [initialUser.role, today],
+  );
 
-  async function saveDetails({ birthYear, ...changes }: ProfileDetails): Promise<void> {
-    const hasNewYear = birthYear !== null && birthYear !== user.birthYear;
-    if (hasNewYear && (await changeBirthYear({ birthYear })).isApprovalRequired) {
+  async function saveDetails(details: ProfileDetails): Promise<void> {
+    const { birthYear, ...changes } = getChangedDetails(initialUser, details);
+    if (birthYear && (await changeBirthYear({ birthYear })).isApprovalRequired) {
       setIsApprovalOpen(true);
       throw new AppError('refused', `birthYear ${birthYear} requires a guardian approval`, {
         userMessage: 'Not saved yet. A parent or guardian has to approve this birth year.',
@@ -52,16 +57,16 @@ export function ProfileEditorScreen(): ReactNode {
   return (
     <EditorScreen
       title="Your details"
-      schema={createProfileFormSchema(user.role, today)}
-      defaultValues={toProfileFormValues(user)}
+      schema={schema}
+      defaultValues={toProfileFormValues(initialUser)}
       saveLabel="Save details"
       savedMessage="Details saved"
       onSave={saveDetails}
     >
       {form => (
         <>
-          <ProfileFields role={user.role} control={form.control} />
-          {user.role === 'player' && (
+          <ProfileFields role={initialUser.role} control={form.control} />
+          {initialUser.role === 'player' && (
             <>
               <FormTextField
                 control={form.control}

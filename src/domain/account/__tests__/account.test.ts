@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { codeSchema, emailSchema } from '../credentials';
 import { isSameMailbox, needsGuardianApproval } from '../guardianApproval';
-import { createProfileFormSchema, getNextOnboardingStep, toProfileFormValues } from '../profile';
+import {
+  createProfileFormSchema,
+  getChangedDetails,
+  getNextOnboardingStep,
+  toProfileFormValues,
+} from '../profile';
 import { formatSignInQuery, parseSignInUrl, SIGN_IN_URL_PREFIX } from '../signInCode';
 
 test.each([
@@ -101,4 +106,17 @@ test.each([
   ['coach', 'academy', 'done'],
 ])('a %s goes from the %s step to %s', (role, onboardingStep, expectedStep) => {
   expect(getNextOnboardingStep({ role, onboardingStep })).toBe(expectedStep);
+});
+
+test('getChangedDetails keeps edited and cleared fields and omits the others', () => {
+  const initial = {
+    displayName: 'Ana',
+    birthYear: 2012,
+    handedness: 'left',
+    rating: 4.5,
+    weightKg: null,
+  };
+  expect(
+    getChangedDetails(initial, { ...initial, displayName: 'Ana Alves', rating: null }),
+  ).toEqual({ displayName: 'Ana Alves', rating: null });
 });
