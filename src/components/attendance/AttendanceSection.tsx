@@ -9,6 +9,7 @@ import {
 } from '../../domain/attendance/rates';
 import { formatNumber, formatRelativeDate } from '../../domain/common/format';
 import type { GroupRoster } from '../../domain/staff/roster';
+import { useAttendanceCounts } from '../../hooks/attendance/useAttendance';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useToday } from '../../hooks/common/useClock';
 import { AppText, Card, Column, ListGroup, ListRow, ProgressBar, Row, Section } from '../ui';
@@ -19,14 +20,15 @@ const PREVIEW_DATE_COUNT = 4;
 export function AttendanceSection({ rosters }: { rosters: readonly GroupRoster[] }): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
+  const getCounts = useAttendanceCounts();
   const [isExpanded, setIsExpanded] = useState(false);
   const dailyCounts = useMemo(
     () =>
       listDailyAttendance(
-        rosters.map(({ group }) => group.attendanceCounts),
+        rosters.map(({ group }) => getCounts(group)),
         today,
       ),
-    [rosters, today],
+    [rosters, getCounts, today],
   );
   const total = sumAttendanceCounts(dailyCounts);
   const toggleAction = {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { ItemScores, TemplateId } from '../../domain/groupAssessments/schemas';
 import {
   computeMeanScore,
@@ -36,3 +36,15 @@ export function ScoreRow({
     />
   );
 }
+
+interface SelectableProps extends Omit<Props, 'onPress'> {
+  playerId: string;
+  onSelect(playerId: string): void;
+}
+
+function SelectableScoreRowContent({ playerId, onSelect, ...props }: SelectableProps): ReactNode {
+  return <ScoreRow {...props} onPress={() => onSelect(playerId)} />;
+}
+
+/** Memoized, so that entering a score renders one row of the group. */
+export const SelectableScoreRow = memo(SelectableScoreRowContent);

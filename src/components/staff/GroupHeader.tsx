@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { formatAttendanceCount, getMarkCount } from '../../domain/attendance/rates';
 import { formatCount } from '../../domain/common/format';
 import type { GroupRoster } from '../../domain/staff/roster';
+import { useAttendanceCounts } from '../../hooks/attendance/useAttendance';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useToday } from '../../hooks/common/useClock';
 import { colors, spacing } from '../../theme';
@@ -12,8 +13,9 @@ import { AppText, Button, Column, IconButton, Row } from '../ui';
 export function GroupHeader({ group, players }: GroupRoster): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
+  const getCounts = useAttendanceCounts();
   const { id: groupId, name } = group;
-  const count = group.attendanceCounts?.[today];
+  const count = getCounts(group)[today];
   const openEditor = (): void => navigation.navigate('GroupEditor', { groupId });
   return (
     <Column style={styles.header}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { PlayerSummary } from '../../domain/players/summary';
 import { getDayStatus } from '../../domain/readiness/dayStatus';
 import { formatRating } from '../../domain/staff/ratingPower';
@@ -29,7 +29,7 @@ export function PlayerRow({ player, tone, subtitle, trailing }: Props): ReactNod
   );
 }
 
-export function PlayerBandRow({ player }: Pick<Props, 'player'>): ReactNode {
+function PlayerBandRowContent({ player }: Pick<Props, 'player'>): ReactNode {
   const { band } = getDayStatus(player, useNow());
   const ratingText = player.rating === null ? 'Unrated' : `Rating ${formatRating(player.rating)}`;
   return (
@@ -40,3 +40,5 @@ export function PlayerBandRow({ player }: Pick<Props, 'player'>): ReactNode {
     />
   );
 }
+
+export const PlayerBandRow = memo(PlayerBandRowContent);

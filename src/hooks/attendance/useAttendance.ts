@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import {
   buildGroupAttendanceQuery,
   buildPlayerAttendanceQuery,
@@ -6,7 +6,7 @@ import {
 } from '../../db/attendance';
 import type { Group } from '../../domain/academy/groups';
 import { mergeAttendance } from '../../domain/attendance/marks';
-import type { Attendance } from '../../domain/attendance/schemas';
+import type { Attendance, AttendanceCounts } from '../../domain/attendance/schemas';
 import type { DateKey } from '../../domain/common/dates';
 import type { QuerySpec } from '../../domain/offline/query';
 import { type RecordsResult, useRecords } from '../common/useRecords';
@@ -25,17 +25,17 @@ export function usePlayerAttendance(playerId: string, today: DateKey): RecordsRe
   return useMergedAttendance(buildPlayerAttendanceQuery(playerId, today));
 }
 
-/** Returns `groups` with the counts of queued attendance laid over the server's. */
-export function useQueuedAttendanceCounts(groups: readonly Group[]): Group[] {
+/**
+ * Returns a getter for a group's counts with queued attendance applied. It is separate from
+ * `useRosters`, so that a save renders only the components that show a count.
+ */
+export function useAttendanceCounts(): (group: Group) => AttendanceCounts {
   const previews = useQueuedWrites(COUNT_PREVIEW_COLLECTION_NAME);
-  return useMemo(
-    () =>
-      groups.map(group => ({
-        ...group,
-        attendanceCounts: previews
-          .filter(({ id }) => id === group.id)
-          .reduce((counts, { fields }) => ({ ...counts, ...fields }), group.attendanceCounts),
-      })),
-    [groups, previews],
+  return useCallback(
+    group =>
+      previews
+        .filter(({ id }) => id === group.id)
+        .reduce((counts, { fields }) => ({ ...counts, ...fields }), group.attendanceCounts ?? {}),
+    [previews],
   );
 }

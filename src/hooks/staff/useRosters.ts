@@ -5,7 +5,6 @@ import { injuryAlertsCollection } from '../../domain/injuries/schemas';
 import type { PlayerSummary } from '../../domain/players/summary';
 import { buildGroupRosters, type GroupRoster } from '../../domain/staff/roster';
 import { useGroups } from '../academy/useGroups';
-import { useQueuedAttendanceCounts } from '../attendance/useAttendance';
 import { useViewablePlayers } from '../common/usePlayers';
 import { combineStatuses, type QueryStatus } from '../common/useRecords';
 import { useQueuedWrites } from './useQueuedWrites';
@@ -20,8 +19,7 @@ interface Rosters {
 /** Reads the groups of the signed-in coach or director with their players, or only `groupId`. */
 export function useRosters(groupId: string | null): Rosters {
   const summaries = useViewablePlayers();
-  const storedGroups = useGroups();
-  const groups = useQueuedAttendanceCounts(storedGroups.records);
+  const groups = useGroups();
   const alertWrites = useQueuedWrites(injuryAlertsCollection.name);
   const players = useMemo(
     () =>
@@ -34,10 +32,10 @@ export function useRosters(groupId: string | null): Rosters {
   const rosters = useMemo(
     () =>
       buildGroupRosters(
-        groups.filter(({ id }) => !groupId || id === groupId),
+        groups.records.filter(({ id }) => !groupId || id === groupId),
         players,
       ),
-    [groups, players, groupId],
+    [groups.records, players, groupId],
   );
-  return { rosters, players, status: combineStatuses(summaries, storedGroups) };
+  return { rosters, players, status: combineStatuses(summaries, groups) };
 }

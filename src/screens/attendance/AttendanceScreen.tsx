@@ -91,7 +91,6 @@ function AttendanceForm({ roster }: { roster: GroupRoster }): ReactNode {
         ListHeaderComponent={header}
         ListFooterComponent={
           <Column>
-            {' '}
             {editor.queryStatus !== 'ready' && editor.queryStatus !== 'loading' && (
               <Banner
                 icon="offline"

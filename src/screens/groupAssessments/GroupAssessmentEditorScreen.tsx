@@ -1,8 +1,8 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { PlayerScoreCard } from '../../components/groupAssessments/PlayerScoreCard';
 import { ScoreKeypad } from '../../components/groupAssessments/ScoreKeypad';
-import { ScoreRow } from '../../components/groupAssessments/ScoreRow';
+import { SelectableScoreRow } from '../../components/groupAssessments/ScoreRow';
 import { GroupGuard } from '../../components/staff/GroupGuard';
 import {
   Button,
@@ -44,7 +44,14 @@ function AssessmentForm({ roster, target }: Props): ReactNode {
   const [isFinished, setIsFinished] = useState(false);
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const editor = useAssessmentDraft(target);
-  const { cursor, ...entry } = useScoreEntry(roster, template, editor);
+  const { cursor, moveCursor, ...entry } = useScoreEntry(roster, template, editor);
+  const selectPlayer = useCallback(
+    (playerId: string) => {
+      moveCursor({ playerId, itemIndex: 0 });
+      scrollRef.current?.scrollTo({ y: 0 });
+    },
+    [moveCursor],
+  );
   const save = useAction(async () => {
     await editor.saveDraft();
     showToast('Assessment saved');
@@ -108,7 +115,7 @@ function AssessmentForm({ roster, target }: Props): ReactNode {
           template={template}
           scores={scores[activePlayer.id]}
           itemIndex={cursor.itemIndex}
-          onSelectItem={itemIndex => entry.moveCursor({ ...cursor, itemIndex })}
+          onSelectItem={itemIndex => moveCursor({ ...cursor, itemIndex })}
           onClear={() =>
             setConfirmation({
               title: 'Clear these scores?',
@@ -122,16 +129,14 @@ function AssessmentForm({ roster, target }: Props): ReactNode {
       <Section title={`${scoredCount} of ${players.length} scored`}>
         <ListGroup>
           {players.map(({ id, displayName }) => (
-            <ScoreRow
+            <SelectableScoreRow
               key={id}
+              playerId={id}
               title={displayName}
               template={template}
               scores={scores[id]}
               emptyLabel={entry.absentIds.has(id) ? 'Absent' : undefined}
-              onPress={() => {
-                entry.moveCursor({ playerId: id, itemIndex: 0 });
-                scrollRef.current?.scrollTo({ y: 0 });
-              }}
+              onSelect={selectPlayer}
             />
           ))}
         </ListGroup>
