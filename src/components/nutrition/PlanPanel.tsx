@@ -33,8 +33,8 @@ export function PlanPanel({ owner, sources, plan, isExample, onSelectDish }: Pro
     !findMatchesAnswer(sources.adjustments, date);
   // The position is fixed at mount, so that the card does not move away as it is answered.
   const [isSetupFirst] = useState(isMatchCountUnknown);
-  // The timeline is long and starts below the first screenful, so the cards above it paint first.
-  const timelinePlan = useDeferredValue<NutritionPlan | null>(plan, null);
+  // Everything below the key figures is off screen at first, so it renders after the first paint.
+  const deferredPlan = useDeferredValue<NutritionPlan | null>(plan, null);
   const onSwap = owner.isEditable ? setSwappedStep : undefined;
   const setupCard = owner.isEditable && !isExample && (
     <DaySetupCard plan={plan} sources={sources} />
@@ -54,12 +54,12 @@ export function PlanPanel({ owner, sources, plan, isExample, onSelectDish }: Pro
       )}
       {!exclusions && <ExclusionsCard owner={owner} exclusions={null} />}
       <KeyFigures plan={plan} />
-      {!isSetupFirst && setupCard}
-      {timelinePlan && (
+      {deferredPlan && (
         <>
+          {!isSetupFirst && setupCard}
           <Section title="The whole day">
             {exclusions && <ExclusionsCard owner={owner} exclusions={exclusions} />}
-            <PlanTimeline plan={timelinePlan} onSwap={onSwap} />
+            <PlanTimeline plan={deferredPlan} onSwap={onSwap} />
           </Section>
           <Banner
             icon="food"

@@ -94,6 +94,13 @@ describe('the type of day', () => {
   });
 });
 
+test('a plan is rebuilt only when its own input changes', () => {
+  const plan = getPlan({ sessions: THREE_MATCHES });
+  const laterSession = buildSession('d', '09:00', { date: shiftDate(DATE, 5) });
+  expect(getPlan({ sessions: [...THREE_MATCHES, laterSession] })).toBe(plan);
+  expect(getPlan({ sessions: THREE_MATCHES.slice(1) }).blocks).toHaveLength(2);
+});
+
 describe('timing', () => {
   const sessions = THREE_MATCHES;
   const { blocks } = getPlan({ sessions });
