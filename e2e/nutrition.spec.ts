@@ -109,11 +109,11 @@ test('a three-match hot day, as the player and as the parent', async ({ openApp 
 
   await page.getByRole('switch', { name: 'Food and drink reminders' }).click();
   await expect.poll(() => listReminderTimes(page, /^Match/)).toEqual(['09:00', '12:00', '16:00']);
-  await page.getByRole('button', { name: 'Delayed: Match 1 to 09:30' }).click();
+  await page.getByRole('button', { name: 'Delayed: Move match 1 to 09:30' }).click();
   await expect.poll(() => listReminderTimes(page, /^Match/)).toEqual(['09:30', '12:30', '16:30']);
   await page.clock.setFixedTime(toLocalDate(today, '11:20'));
   await page.clock.fastForward('01:00');
-  await page.getByRole('button', { name: 'Just finished: Match 1' }).dblclick();
+  await page.getByRole('button', { name: 'Just finished: Tap when match 1 ends' }).dblclick();
   await expect(page.getByTestId('next-step')).toContainText('11:30 · in 10 minSnack in the break');
   await expect.poll(() => listReminderTimes(page, /^Match [23]/)).toEqual(['12:50', '16:50']);
   await checkScreen(page, 'nutrition-plan');

@@ -45,7 +45,13 @@ function TimelineRow({ plan, step, onSwap }: Props & { step: PlanStep }): ReactN
           </AppText>
         ) : null}
         {(step.fuel || step.fluidMl > 0) && (
-          <Card style={[styles.card, step.kind === 'play' && styles.playCard]}>
+          <Card
+            style={[
+              styles.card,
+              step.dish && onSwap && styles.swappableCard,
+              step.kind === 'play' && styles.playCard,
+            ]}
+          >
             <StepIntake plan={plan} step={step} onSwap={onSwap} />
           </Card>
         )}
@@ -74,6 +80,7 @@ const styles = StyleSheet.create({
   },
   connector: { flex: 1, width: 2, backgroundColor: colors.borderStrong },
   content: { paddingTop: spacing.xs, paddingBottom: spacing.base },
-  card: { marginTop: spacing.xs, padding: spacing.md, paddingRight: spacing.xs },
+  card: { marginTop: spacing.xs, padding: spacing.md },
+  swappableCard: { paddingRight: spacing.xs },
   playCard: { backgroundColor: tones.water.background },
 });

@@ -47,17 +47,18 @@ export function TimingControls(props: Props): ReactNode {
   const lastChange = findLastChange(props);
 
   const renderAction = (label: string, { block, change }: TimingAction): ReactNode => {
+    const blockLabel = block.label.toLowerCase();
     const detail =
       change.kind === 'start'
-        ? `${block.label} to ${formatMinute(change.minute)}`
-        : `${block.label} is over`;
+        ? `Move ${blockLabel} to ${formatMinute(change.minute)}`
+        : `Tap when ${blockLabel} ends`;
     return (
       <Touchable
         aria-label={`${label}: ${detail}`}
         onPress={() => runWrite('timing', () => saveAdjustment(plan.day.date, change))}
         style={styles.action}
       >
-        <AppText variant="bodyStrong" isCentered>
+        <AppText variant="bodyStrong" color="accent" isCentered>
           {label}
         </AppText>
         <AppText variant="caption" color="textSecondary" isCentered>
