@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { userSchema } from '../../src/domain/account/user';
-import { dateKeySchema, timeOfDaySchema } from '../../src/domain/common/dates';
+import { dateKeySchema, getMinimumAge, timeOfDaySchema } from '../../src/domain/common/dates';
 import { roundToDigits } from '../../src/domain/common/statistics';
 import type { Serving } from '../../src/domain/nutrition/foods';
 import { formatServing, NO_DISH_MESSAGE } from '../../src/domain/nutrition/labels';
@@ -15,29 +15,45 @@ import { dietSchema, exclusionsSchema, sweatTestSchema } from '../../src/domain/
 import { sessionDetailsSchema } from '../../src/domain/training/schemas';
 import { readJsonFile } from './readJsonFile';
 
-const inputSchema = z.object({
-  date: dateKeySchema,
-  isHotDay: z.boolean().nullish().transform(Boolean),
-  isHydrationLow: z.boolean().nullish().transform(Boolean),
-  player: z.object({
-    birthYear: z.int().nullish(),
-    weightKg: userSchema.shape.weightKg.unwrap(),
-    diet: dietSchema.nullish(),
-    allergens: exclusionsSchema.shape.allergens.nullish(),
-    sweatRateMlPerHour: z
-      .number()
-      .transform(Math.round)
-      .pipe(sweatTestSchema.shape.rateMlPerHour)
+const MAX_AGE = 120;
+
+function isPossibleAge(age: number): boolean {
+  return age >= 0 && age < MAX_AGE;
+}
+
+const inputSchema = z
+  .object({
+    date: dateKeySchema,
+    isHotDay: z.boolean().nullish().transform(Boolean),
+    isHydrationLow: z.boolean().nullish().transform(Boolean),
+    player: z.object({
+      birthYear: z.int().nullish(),
+      weightKg: userSchema.shape.weightKg.unwrap(),
+      diet: dietSchema.nullish(),
+      allergens: exclusionsSchema.shape.allergens.nullish(),
+      sweatRateMlPerHour: z
+        .number()
+        .transform(Math.round)
+        .pipe(sweatTestSchema.shape.rateMlPerHour)
+        .nullish(),
+    }),
+    sessions: z
+      .array(
+        sessionDetailsSchema
+          .pick({ type: true, durationMin: true })
+          .extend({ startTime: timeOfDaySchema.nullable().default(null) }),
+      )
       .nullish(),
-  }),
-  sessions: z
-    .array(
-      sessionDetailsSchema
-        .pick({ type: true, durationMin: true })
-        .extend({ startTime: timeOfDaySchema.nullable().default(null) }),
-    )
-    .nullish(),
-});
+  })
+  .refine(
+    ({ date, player: { birthYear } }) =>
+      !birthYear || isPossibleAge(getMinimumAge(birthYear, date)),
+    {
+      path: ['player', 'birthYear'],
+      message: `Expected a four-digit year within ${MAX_AGE} years before date`,
+      when: ({ issues }) => issues.length === 0,
+    },
+  );
 
 function describeServing(serving: Serving): object {
   const { food, unitCount } = serving;

@@ -47,8 +47,10 @@ test('the optional fields give the own sweat rate and foods that add up', async 
   );
 });
 
-test('an invalid file names the field', async () => {
-  await expect(inspectInput({ date, player: { weightKg: 600 } })).rejects.toThrow(
-    'player.weightKg',
-  );
+test.each([
+  [{ weightKg: 600 }, 'player.weightKg'],
+  [{ weightKg: 40, birthYear: 14 }, 'player.birthYear'],
+  [{ weightKg: 40, birthYear: 2030 }, 'player.birthYear'],
+])('the error for player %j names %s', async (player, fieldPath) => {
+  await expect(inspectInput({ date, player })).rejects.toThrow(fieldPath);
 });
