@@ -102,6 +102,6 @@ export const RECOVERY_MENU: Menu = {
   'Cottage cheese and crackers': { cottageCheese: [0.5, 1], crackers: [4, 10], grapes: [0, 1.5] },
   'Tofu noodle box': { noodles: [0.25, 2.5], tofu: [0.5, 0.5], carrot: [0, 0.5], orange: [0, 1] },
   'Edamame and chocolate milk': { edamame: [0.5, 1], chocolateMilk: [0.5, 1.5], banana: [0, 1] },
-  'Lentil salad box': { lentils: [0.5, 1.25], seeds: [0, 4], rice: [0, 1.5], orange: [0, 1] },
+  'Lentil salad box': { lentils: [0.5, 1.25], seeds: [0, 5], rice: [0, 1.5], orange: [0, 1] },
   'Bean and quinoa box': { blackBeans: [0.5, 1], quinoa: [0.5, 1.5], orangeJuice: [0, 1] },
 };

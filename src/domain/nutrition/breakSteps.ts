@@ -1,5 +1,5 @@
 import { formatDuration } from '../common/format';
-import { listDishOptions } from './dishes';
+import { canMeetTarget } from './dishes';
 import type { MenuName } from './foods';
 import { type CarbohydrateRuleName, RECOVERY_PROTEIN_G } from './fuel';
 import { findMealSlot } from './mealSteps';
@@ -37,7 +37,7 @@ const BREAK_TIERS: BreakTier[] = [
     title: 'Light meal in the break',
     advice: 'time for a light meal, so eat it early',
     ruleName: 'lightMeal',
-    menuNames: ['packedMeal', 'break', 'plainMeal'],
+    menuNames: ['packedMeal', 'plainMeal', 'break'],
   },
   {
     minGapMin: 60,
@@ -62,7 +62,7 @@ const BREAK_TIERS: BreakTier[] = [
 /** Fuel for the next play comes first, so protein is added only if a low-fat dish can supply it. */
 function addRecoveryProtein({ profile: { exclusions } }: DayContext, step: StepDraft): StepDraft {
   const fuel = step.fuel && { ...step.fuel, proteinG: RECOVERY_PROTEIN_G };
-  return !exclusions || listDishOptions({ ...step, fuel, fluidMl: 0 }, exclusions).length > 0
+  return canMeetTarget({ ...step, fuel }, exclusions)
     ? { ...step, fuel }
     : { ...step, note: `${step.note} The protein waits until after play, to keep this light.` };
 }

@@ -21,10 +21,11 @@ type MenuReader = (menuName: MenuName) => Candidate[];
 /** The carbohydrate that one changeover recipe covers. Longer play multiplies its ranges. */
 const CHANGEOVER_RECIPE_G = 60;
 const SALTY_SODIUM_MG_PER_G = 4;
+const SALTY_SODIUM_MG_PER_ML = 0.2;
 /** Penalties are in units of one repeated food. */
 const SECOND_CHOICE_PENALTY = 1.5;
 const UNSALTED_PENALTY = 10;
-const UNPACKED_PENALTY = 20;
+const UNPACKED_PENALTY = 30;
 
 function resolveRecipe(recipe: Recipe, excludedIds: Set<FoodId>): Ingredient[] | null {
   const ingredients: Ingredient[] = [];
@@ -81,6 +82,29 @@ export function listDishOptions(step: StepDraft, exclusions: Exclusions): Dish[]
   return listFittingDishes(step, createMenuReader(exclusions));
 }
 
+/** Counts no drink towards the target, because the hourly limit can still reduce `step.fluidMl`. */
+export function canMeetTarget(step: StepDraft, exclusions: Exclusions | null): boolean {
+  return (
+    !exclusions ||
+    (step.fuel?.menuNames ?? [])
+      .flatMap(createMenuReader(exclusions))
+      .some(candidate => solveDish(candidate, { ...step, fluidMl: 0 }))
+  );
+}
+
+/** The sodium target rises with `fluidMl`, because a large volume of plain water dilutes the blood. */
+function computeSodiumPenalty({ servings }: Dish, { fuel, fluidMl }: StepDraft): number {
+  if (!fuel?.prefersSalt) {
+    return 0;
+  }
+  const targetMg = Math.max(
+    SALTY_SODIUM_MG_PER_G * fuel.carbohydrateG,
+    SALTY_SODIUM_MG_PER_ML * fluidMl,
+  );
+  const deficitFraction = 1 - sumNutrient(servings, 'sodiumMg') / targetMg;
+  return deficitFraction > 0 ? UNSALTED_PENALTY * (1 + deficitFraction) : 0;
+}
+
 /** Picks, from the first menu that has a fitting dish, one that least repeats the day's foods. */
 function suggestDish(
   step: StepDraft,
@@ -88,13 +112,10 @@ function suggestDish(
   getFoodPenalty: (foodId: FoodId) => number,
   rotation: number,
 ): Dish | null {
-  const minSodiumMg = step.fuel?.prefersSalt ? SALTY_SODIUM_MG_PER_G * step.fuel.carbohydrateG : 0;
   for (const menuName of step.fuel?.menuNames ?? []) {
     const dishes = readMenu(menuName).flatMap(candidate => solveDish(candidate, step) ?? []);
     const penalties = dishes.map(
-      ({ servings }) =>
-        computeSum(servings.map(({ food }) => getFoodPenalty(food.id))) +
-        (sumNutrient(servings, 'sodiumMg') < minSodiumMg ? UNSALTED_PENALTY : 0),
+      dish => computeSum(listFoodIds(dish).map(getFoodPenalty)) + computeSodiumPenalty(dish, step),
     );
     const minPenalty = Math.min(...penalties);
     const bestDishes = dishes.filter((_, index) => penalties[index] === minPenalty);

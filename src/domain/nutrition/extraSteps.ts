@@ -44,6 +44,10 @@ function buildRehydrationSteps({ profile, day, blocks, fluidRate }: DayContext):
   if (!block || deficitMl <= 0) {
     return [];
   }
+  const advice =
+    deficitMl > MAX_SINGLE_DRINK_ML
+      ? 'One drink can’t put that back, so have salty food and sip when thirsty until bedtime.'
+      : 'This and normal meals put it back.';
   return [
     {
       key: 'rehydration',
@@ -52,7 +56,7 @@ function buildRehydrationSteps({ profile, day, blocks, fluidRate }: DayContext):
       minute: block.endMinute + REHYDRATION_OFFSET_MIN,
       block,
       fluidMl: Math.min(REHYDRATION_FACTOR * deficitMl, MAX_SINGLE_DRINK_ML),
-      note: `By the sweat test, play leaves you about ${formatNumber(deficitMl)} ml short. This and normal meals put it back.`,
+      note: `By the sweat test, play leaves you about ${formatNumber(deficitMl)} ml short. ${advice}`,
     },
   ];
 }

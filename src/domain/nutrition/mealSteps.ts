@@ -1,7 +1,8 @@
+import { canMeetTarget } from './dishes';
 import type { MenuName } from './foods';
 import { computeCarbohydrate, computeMealProtein } from './fuel';
 import { toMinute } from './minutes';
-import type { DayContext, MealSlot, PlayBlock, StepDraft } from './planTypes';
+import type { DayContext, FuelTarget, MealSlot, PlayBlock, StepDraft } from './planTypes';
 import { MAX_MEAL_LEAD_MIN } from './playBlocks';
 
 interface TimeWindow {
@@ -23,6 +24,11 @@ export const MEAL_WINDOWS: Record<MealSlot, TimeWindow> = {
   breakfast: buildWindow('Breakfast', '06:30', '07:30', '10:00'),
   lunch: buildWindow('Lunch', '11:00', '12:30', '15:00'),
   dinner: buildWindow('Dinner', '17:00', '18:30', '20:45'),
+};
+/** A lunch that play displaces is eaten late instead of being skipped. */
+const MEAL_SEARCH_WINDOWS: Record<MealSlot, TimeWindow> = {
+  ...MEAL_WINDOWS,
+  lunch: { ...MEAL_WINDOWS.lunch, latestMinute: toMinute('16:00') },
 };
 const MEAL_SLOTS = Object.keys(MEAL_WINDOWS) as MealSlot[];
 const SNACK_WINDOWS = {
@@ -88,7 +94,16 @@ function buildMeal(
     ? ['starchyDinner', 'dinner']
     : MEAL_MENUS[mealSlot];
   const usualRuleName = blocks.length > 0 ? 'activeDayMeal' : 'restDayMeal';
-  return {
+  const fuel: FuelTarget = {
+    carbohydrateG: computeCarbohydrate(
+      isEveningBefore ? 'eveningBefore' : usualRuleName,
+      profile.weightKg,
+    ),
+    proteinG: computeMealProtein(mealSlot, profile.weightKg),
+    menuNames: isLight ? getLightMenus(mealSlot) : menuNames,
+    isBeforePlay: isLight,
+  };
+  const meal: StepDraft = {
     key: mealSlot,
     kind: 'meal',
     title: MEAL_WINDOWS[mealSlot].title,
@@ -96,16 +111,12 @@ function buildMeal(
     mealSlot,
     fluidMl: mealDrinkMl,
     note: isEveningBefore ? 'A bigger dinner stores fuel for the next day’s match.' : undefined,
-    fuel: {
-      carbohydrateG: computeCarbohydrate(
-        isEveningBefore ? 'eveningBefore' : usualRuleName,
-        profile.weightKg,
-      ),
-      proteinG: isLight ? 0 : computeMealProtein(mealSlot, profile.weightKg),
-      menuNames: isLight ? getLightMenus(mealSlot) : menuNames,
-      isBeforePlay: isLight,
-    },
+    fuel,
   };
+  // Before play, the limits on fat and fibre take priority over the protein target.
+  return isLight && !canMeetTarget(meal, profile.exclusions)
+    ? { ...meal, fuel: { ...fuel, proteinG: 0 } }
+    : meal;
 }
 
 /** Fits the ordinary meals and snacks into the time that `playSteps` and `easyBlocks` leave. */
@@ -134,7 +145,7 @@ export function buildMealSteps(
   for (const mealSlot of MEAL_SLOTS) {
     const minute = foodSteps.some(step => step.mealSlot === mealSlot)
       ? null
-      : findMinute(MEAL_WINDOWS[mealSlot], ({ kind }) =>
+      : findMinute(MEAL_SEARCH_WINDOWS[mealSlot], ({ kind }) =>
           kind === 'meal' ? MEAL_TO_MEAL_MIN : MEAL_TO_SNACK_MIN,
         );
     if (minute !== null) {

@@ -1,4 +1,4 @@
-import { SESSION_TYPE_LABELS } from '../training/schemas';
+import { SESSION_TYPE_LABELS, type SessionType } from '../training/schemas';
 import { toMinute } from './minutes';
 import type { DayType, PlanSession, PlayBlock } from './planTypes';
 
@@ -8,6 +8,7 @@ const NOMINAL_TRAINING_MINUTE = toMinute('15:30');
 const NOMINAL_GAP_MIN = 90;
 export const MAX_MEAL_LEAD_MIN = 240;
 const RECOVERY_WINDOW_MIN = 60;
+const INTENSITY_RANKS: Record<SessionType, number> = { recovery: 0, gym: 1, court: 2, match: 3 };
 
 export function getDayType(sessions: readonly Pick<PlanSession, 'type'>[]): DayType {
   if (sessions.some(({ type }) => type === 'match')) {
@@ -44,7 +45,17 @@ function findNominalStart({ type, durationMin }: PlanSession, blocks: PlayBlock[
   return freeMinute ?? getMinuteAfter(blocks);
 }
 
-/** Overlapping sessions become one block, except that a match ends where the next one starts. */
+/** A match keeps its start time. Training keeps it if it outlasts the training that it overlaps. */
+function shouldSplitOverlap(previous: PlayBlock, block: PlayBlock): boolean {
+  const { type } = block.session;
+  const isLaterTraining =
+    previous.session.type !== 'match' &&
+    type !== 'recovery' &&
+    block.endMinute > previous.endMinute;
+  return block.startMinute > previous.startMinute && (type === 'match' || isLaterTraining);
+}
+
+/** An overlap ends the earlier block, or merges both into one block of the harder session. */
 function resolveOverlaps(blocks: PlayBlock[]): PlayBlock[] {
   const disjointBlocks: PlayBlock[] = [];
   for (const block of [...blocks].sort((left, right) => left.startMinute - right.startMinute)) {
@@ -54,16 +65,14 @@ function resolveOverlaps(blocks: PlayBlock[]): PlayBlock[] {
       continue;
     }
     const endMinute = Math.max(previous.endMinute, block.endMinute);
-    const isPreviousMatch = previous.session.type === 'match';
     disjointBlocks.pop();
-    if (
-      isPreviousMatch &&
-      block.session.type === 'match' &&
-      block.startMinute > previous.startMinute
-    ) {
+    if (shouldSplitOverlap(previous, block)) {
       disjointBlocks.push({ ...previous, endMinute: block.startMinute }, { ...block, endMinute });
     } else {
-      const hardest = isPreviousMatch || block.session.type === 'recovery' ? previous : block;
+      const hardest =
+        INTENSITY_RANKS[block.session.type] > INTENSITY_RANKS[previous.session.type]
+          ? block
+          : previous;
       disjointBlocks.push({ ...hardest, startMinute: previous.startMinute, endMinute });
     }
   }

@@ -90,6 +90,30 @@ test('only play of over an hour adds carbohydrate, also across adjoining session
   ).toBe(30);
 });
 
+test.each([
+  [['court', '09:30', 45], MATCH, ['09:30 Court session', '10:00 Match']],
+  [
+    ['court', '16:00', 120],
+    ['gym', '17:30', 60],
+    ['16:00 Court session', '17:30 Gym session'],
+  ],
+  [['court', '16:00', 120], ['gym', '16:30', 30], ['16:00 Court session']],
+  [MATCH, ['gym', '11:00', 60], ['10:00 Match']],
+])('overlapping sessions %j and %j give %j', (firstSession, secondSession, expectedLabels) => {
+  const steps = buildPlan([firstSession, secondSession]).steps.filter(
+    ({ kind }) => kind === 'play',
+  );
+  expect(listStepLabels({ steps })).toEqual(expectedLabels);
+});
+
+test('a lunch that two matches displace is eaten late', () => {
+  const plan = buildPlan([
+    ['match', '09:30', 60],
+    ['match', '13:00', 60],
+  ]);
+  expect(listStepLabels(plan).slice(-3)).toEqual(['14:15 Recovery', '15:30 Lunch', '18:30 Dinner']);
+});
+
 describe('fluid', () => {
   const buildTest = (rateMlPerHour, isHotDay = false, date = DATE) => ({
     sweatTests: [{ rateMlPerHour, isHotDay, date }],
@@ -143,6 +167,12 @@ describe('fluid', () => {
     const { dish } = findStep(buildPlan([MATCH], {}, { isHotDay: true }), 'play0');
     expect(sumNutrient(dish.servings, 'sodiumMg')).toBeGreaterThanOrEqual(180);
   });
+
+  test('heavy sweating in heat adds sodium, and one drink is not said to replace the loss', () => {
+    const plan = buildPlan([['match', '13:00', 180]], buildTest(2200, true), { isHotDay: true });
+    expect(sumNutrient(findStep(plan, 'play0').dish.servings, 'sodiumMg')).toBeGreaterThan(750);
+    expect(findStep(plan, 'rehydration').note).toMatch(/2,100 ml short. One drink can’t/);
+  });
 });
 
 describe('food', () => {
@@ -169,6 +199,20 @@ describe('food', () => {
       profile,
     );
     expect(findStep(plan, 'play0').dish).not.toBeNull();
+  });
+
+  test.each([20, 22, 24, 26, 28])('a soy-free vegan of %i kg has a recovery dish', weightKg => {
+    const exclusions = { diet: 'vegan', allergens: ['soy'] };
+    const { dish } = findStep(buildPlan([MATCH], { weightKg, exclusions }), 'recovery0');
+    expect(sumNutrient(dish.servings, 'proteinG')).toBeGreaterThanOrEqual(20);
+  });
+
+  test('breakfast and lunch keep their protein before an evening match', () => {
+    const plan = buildPlan([['match', '20:30', 120]]);
+    expect(['breakfast', 'lunch'].map(key => findStep(plan, key).fuel)).toMatchObject([
+      { proteinG: 18, isBeforePlay: true },
+      { proteinG: 24, isBeforePlay: true },
+    ]);
   });
 
   test('a step that no dish fits keeps its target', () => {
