@@ -3,6 +3,7 @@ import {
   buildRemovalChange,
   type Group,
   groupsCollection,
+  mergeIds,
 } from '../../../src/domain/academy/groups';
 import {
   academiesCollection,
@@ -20,6 +21,7 @@ import { playerSummariesCollection } from '../../../src/domain/players/summary';
 import { createRefusal } from '../core/errors';
 import { getDatabase, getDocumentRef, readRecord, readRecords } from '../core/firebase';
 import { ALL_ROLES, createUserHandler } from '../core/handlers';
+import { removeFormerStaffFromVideos } from '../video/derivedFields';
 import {
   PLAYERS_PER_TRANSACTION,
   readPlayerAccess,
@@ -67,12 +69,19 @@ function selectGroupBatch(groups: readonly Group[]): Group[] {
   });
 }
 
-/** Returns false while the coach still has groups. */
+interface RemovalStep {
+  /** False while a coach still has groups. */
+  isComplete: boolean;
+  /** The players whose staff changed. */
+  playerIds?: string[];
+  deletedGroups?: Group[];
+}
+
 async function removeCoachFromGroups(
   academy: Academy,
   coachId: string,
   transaction: Transaction,
-): Promise<boolean> {
+): Promise<RemovalStep> {
   const groups = await readRecords(
     groupsCollection,
     records => records.where('coachIds', 'array-contains', coachId),
@@ -80,7 +89,10 @@ async function removeCoachFromGroups(
   );
   const changes = selectGroupBatch(groups).map(group => buildRemovalChange(group, [coachId]));
   await writeGroupChanges(academy, changes, transaction);
-  return changes.length === groups.length;
+  return {
+    isComplete: changes.length === groups.length,
+    playerIds: mergeIds(...changes.map(({ before }) => before.playerIds)),
+  };
 }
 
 async function removePlayerFromGroups(
@@ -116,11 +128,6 @@ async function deleteAcademy(academyId: string, transaction: Transaction): Promi
   return groups;
 }
 
-interface RemovalStep {
-  isComplete: boolean;
-  deletedGroups?: Group[];
-}
-
 async function runRemovalStep(
   memberId: string,
   callerId: string,
@@ -139,13 +146,14 @@ async function runRemovalStep(
   }
   await assertCanDepart(academy, memberId, transaction);
 
-  const step: RemovalStep = { isComplete: true };
+  let step: RemovalStep = { isComplete: true };
   if (memberId === academy.directorId) {
     step.deletedGroups = await deleteAcademy(academy.id, transaction);
   } else if (category === 'staff') {
-    step.isComplete = await removeCoachFromGroups(academy, memberId, transaction);
+    step = await removeCoachFromGroups(academy, memberId, transaction);
   } else if (category !== 'parent') {
     await removePlayerFromGroups(academy, memberId, transaction);
+    step.playerIds = [memberId];
   }
   if (step.isComplete) {
     transaction.delete(getDocumentRef(membersCollection, memberId));
@@ -164,6 +172,7 @@ export async function removeMembership(memberId: string, caller: User): Promise<
     step = await getDatabase().runTransaction(transaction =>
       runRemovalStep(memberId, caller.id, transaction),
     );
+    await removeFormerStaffFromVideos(step.playerIds ?? []);
   } while (!step.isComplete);
   await Promise.all((step.deletedGroups ?? []).map(({ id }) => deleteGroupRecords(id)));
 

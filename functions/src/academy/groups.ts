@@ -9,6 +9,7 @@ import {
   type GroupEdit,
   groupsCollection,
   isSameMembership,
+  listAffectedPlayerIds,
   MAX_ACADEMY_GROUP_COUNT,
   mergeIds,
   saveGroupCallable,
@@ -28,6 +29,7 @@ import {
 } from '../core/firebase';
 import { requireGroupStaff } from '../core/groupAccess';
 import { createUserHandler, STAFF_ROLES } from '../core/handlers';
+import { removeFormerStaffFromVideos } from '../video/derivedFields';
 import { readPlayerAccess, writeGroupChanges } from './accessLists';
 import { assertIsDirector, requireAcademyStaff } from './callerChecks';
 import { syncGroupPlans } from './groupPlans';
@@ -153,6 +155,7 @@ export const saveGroupHandler = createUserHandler(
     const changes = await getDatabase().runTransaction(transaction =>
       saveGroup(edit, user.id, transaction),
     );
+    await removeFormerStaffFromVideos(mergeIds(...changes.map(listAffectedPlayerIds)));
     await Promise.all(changes.map(change => syncGroupPlans(change, user)));
     return { groupId: changes[0].after.id };
   },
@@ -184,6 +187,7 @@ export const deleteGroupHandler = createUserHandler(
       return removal;
     });
     if (change) {
+      await removeFormerStaffFromVideos(change.before.playerIds);
       await syncGroupPlans(change, user);
     }
     await deleteGroupRecords(groupId);

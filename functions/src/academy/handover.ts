@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { type Group, groupsCollection } from '../../../src/domain/academy/groups';
+import { type Group, groupsCollection, mergeIds } from '../../../src/domain/academy/groups';
 import {
   academiesCollection,
   membersCollection,
@@ -9,6 +9,7 @@ import { usersCollection } from '../../../src/domain/account/user';
 import { createRefusal } from '../core/errors';
 import { getDatabase, getDocumentRef, readRecord } from '../core/firebase';
 import { createUserHandler } from '../core/handlers';
+import { removeFormerStaffFromVideos } from '../video/derivedFields';
 import { refreshStaffAccess, writeGroup } from './accessLists';
 import { assertIsDirector, requireAcademyStaff, requireActiveUser } from './callerChecks';
 import { syncClaims } from './claims';
@@ -75,6 +76,7 @@ export const transferAcademyHandler = createUserHandler(
       startHandover(user.id, coachId, transaction),
     );
     await refreshStaffAccess(groups);
+    await removeFormerStaffFromVideos(mergeIds(...groups.map(({ playerIds }) => playerIds)));
     await database.runTransaction(transaction => finishHandover(user.id, coachId, transaction));
     await Promise.all([user.id, coachId].map(syncClaims));
     return {};

@@ -1,7 +1,8 @@
 import { createTestAcademy, linkTestParent } from '../../../../dev/testing/academy';
 import { createTestAccount } from '../../../../dev/testing/accounts';
 import { callAs, selectProjectWithoutTriggers } from '../../../../dev/testing/calls';
-import { groupsCollection } from '../../../../src/domain/academy/groups';
+import { storeReadyVideo } from '../../../../dev/testing/videos';
+import { deleteGroupCallable, groupsCollection } from '../../../../src/domain/academy/groups';
 import {
   academiesCollection,
   answerCoachRequestCallable,
@@ -20,6 +21,7 @@ import {
   linkCodesCollection,
   parentLinksCollection,
 } from '../../../../src/domain/academy/parentLinks';
+import { videosCollection } from '../../../../src/domain/video/schemas';
 import { readRecord } from '../../core/firebase';
 import { assertCanLeaveAcademy, removeUserRelationships } from '../userDeletion';
 import {
@@ -133,6 +135,36 @@ test('a director leaves only after a handover to an approved coach', async () =>
   expect(await readClaims(director)).toEqual({ role: 'coach', academyId });
   await callAs(director, leaveAcademyCallable, {});
   await expectConsistentAccess(academyId, players);
+});
+
+test.each([
+  [
+    'a removal',
+    ['director'],
+    ({ director, coach }) => callAs(director, removeMemberCallable, { memberId: coach.id }),
+  ],
+  [
+    'a group edit',
+    ['director'],
+    ({ director, coach, groupId }) => saveGroup(director, { groupId, removedCoachIds: [coach.id] }),
+  ],
+  [
+    'a handover',
+    ['coach'],
+    ({ director, coach }) => callAs(director, transferAcademyCallable, { coachId: coach.id }),
+  ],
+  ['a group deletion', [], ({ coach, groupId }) => callAs(coach, deleteGroupCallable, { groupId })],
+  ['leaving', [], ({ players }) => callAs(players[0], leaveAcademyCallable, {})],
+])('%s updates the staff of videos without a trigger', async (_, expectedRoles, changeAccess) => {
+  const academy = await createTestAcademy({ playerCount: 1 });
+  const video = await storeReadyVideo({
+    playerId: academy.players[0].id,
+    staffIds: [academy.coach.id, academy.director.id],
+  });
+  await changeAccess(academy);
+  expect((await readRecord(videosCollection, video.id)).staffIds).toEqual(
+    expectedRoles.map(role => academy[role].id),
+  );
 });
 
 test('the last member closes the academy', async () => {
