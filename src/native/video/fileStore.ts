@@ -2,6 +2,7 @@ import {
   copyFile,
   DocumentDirectoryPath,
   downloadFile,
+  type DownloadResultT,
   exists,
   mkdir,
   moveFile,
@@ -57,8 +58,12 @@ async function copyFromUrl(url: string, filePath: string): Promise<void> {
   if (url.startsWith('file://')) {
     return copyFile(toFilePath(url), filePath);
   }
-  const { promise } = downloadFile({ fromUrl: url, toFile: filePath, cacheable: false });
-  assertSuccessStatus((await promise.catch(throwTransferError)).statusCode);
+  // When the connection drops part-way, iOS calls `resumable` and leaves the promise pending.
+  const { statusCode } = await new Promise<DownloadResultT>((resolve, reject) => {
+    const options = { fromUrl: url, toFile: filePath, cacheable: false, resumable: reject };
+    downloadFile(options).promise.then(resolve, reject);
+  }).catch(throwTransferError);
+  assertSuccessStatus(statusCode);
 }
 
 export const fileStore: FileStore = {

@@ -9,6 +9,7 @@ import { createNativeVideoServices } from '..';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   ...require('../../../../dev/testing/fakeNativeFs'),
+  downloadFile: jest.fn(require('../../../../dev/testing/fakeNativeFs').downloadFile),
   uploadFiles: jest.fn(),
 }));
 jest.mock('react-native-create-thumbnail', () => ({ createThumbnail: jest.fn() }));
@@ -27,6 +28,8 @@ function startUpload(platform, onProgress) {
     .createMediaStore({ signUpload: async () => 'https://media.test/signed' })
     .put('clips/a', file, onProgress);
 }
+
+const readModuleSource = path => readFileSync(require.resolve(path), 'utf8');
 
 afterAll(nativeFs.removeContainer);
 
@@ -69,8 +72,19 @@ test.each([
 });
 
 test('the iOS thumbnail module is patched to scale the frame of a local file', () => {
-  const sourcePath = require.resolve('react-native-create-thumbnail/ios/CreateThumbnail.m');
-  expect(readFileSync(sourcePath, 'utf8')).toContain('imageGenerator.maximumSize = maximumSize;');
+  expect(readModuleSource('react-native-create-thumbnail/ios/CreateThumbnail.m')).toContain(
+    'imageGenerator.maximumSize = maximumSize;',
+  );
+});
+
+test('the picker is patched to copy a clip once on Android and to report a denied camera on iOS', () => {
+  const androidSource = readModuleSource(
+    'react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java',
+  );
+  expect(androidSource.match(/getAppSpecificStorageUri\(uri/g)).toHaveLength(1);
+  expect(readModuleSource('react-native-image-picker/ios/ImagePickerManager.mm')).toContain(
+    'cameraStatus == AVAuthorizationStatusDenied',
+  );
 });
 
 test('a clip is shared from the cache directory, twice, and a dismissal is no error', async () => {
@@ -94,6 +108,16 @@ test("a refused download leaves no file, although the module saves the error's b
   jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('AccessDenied', { status: 403 }));
   await expect(files.downloadFile('https://media.test/a', 'user/a.mp4')).rejects.toThrow('403');
   expect(readdirSync(`${nativeFs.DocumentDirectoryPath}/clips/user`)).toEqual([]);
+});
+
+test('a download that iOS reports as resumable fails instead of staying pending', async () => {
+  nativeFs.downloadFile.mockImplementationOnce(({ resumable }) => ({
+    jobId: 7,
+    promise: new Promise(() => resumable?.({ jobId: 7 })),
+  }));
+  await expect(files.downloadFile('https://media.test/a', 'user/a.mp4')).rejects.toMatchObject({
+    kind: 'unreachable',
+  });
 });
 
 test("iOS ignores another job's progress, and fails an upload that resolves without a status", async () => {
