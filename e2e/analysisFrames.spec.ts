@@ -147,7 +147,7 @@ test('phases show real time, and a comparison steps two rates together from cont
   await expect(findText(page, '3.000 s · 250 ms after loading')).toBeVisible();
   await tapButton(page, /^Loading/);
   await expectBarCode(findVideos(page), 30);
-  await expect(page.getByTestId('frame-phase')).toHaveText('Loading');
+  await expect(page.getByTestId('frame-phase')).toHaveText('Phase: loading');
   await checkScreen(page, 'analysis-phases');
   await tapButton(page, 'Clear loading');
   await expect(findText(page, 'after loading')).toBeHidden();

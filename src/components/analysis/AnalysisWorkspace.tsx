@@ -63,6 +63,7 @@ export function AnalysisWorkspace({ video, playableClip, threads }: Props): Reac
   }, [video.strokeType, markers.records, realTimeScale, clip]);
   const activeThreads = usePausedFrameValue(playback, threadsByFrame);
   const activeMarkers = usePausedFrameValue(playback, phases.markersByFrame);
+  const phaseNames = activeMarkers?.map(({ phase }) => PHASE_LABELS[phase].toLowerCase());
 
   const stage = (
     <>
@@ -72,10 +73,10 @@ export function AnalysisWorkspace({ video, playableClip, threads }: Props): Reac
         drawings={listFixedDrawings(activeThreads ?? [], draft?.target)}
         draft={draft}
       >
-        <Row gap="xs">
-          {activeMarkers?.map(({ phase }) => (
-            <StageLabel key={phase} testID="frame-phase" text={PHASE_LABELS[phase]} />
-          ))}
+        <Row>
+          {phaseNames && (
+            <StageLabel testID="frame-phase" text={`Phase: ${phaseNames.join(', ')}`} />
+          )}
         </Row>
         <FrameReadout playback={playback} realTimeScale={realTimeScale} />
       </ClipStage>

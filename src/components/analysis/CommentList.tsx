@@ -8,7 +8,8 @@ import { useAnnotationWrites } from '../../hooks/analysis/useAnnotations';
 import { usePlayerSummary } from '../../hooks/common/usePlayers';
 import type { PagedRecordsResult } from '../../hooks/common/useRecords';
 import { spacing } from '../../theme';
-import { Button, ConfirmationPrompt, EmptyState, QueryState, Sheet } from '../ui';
+import { Button, EmptyState, QueryState } from '../ui';
+import { CommentOptionsSheet } from './CommentOptionsSheet';
 import { type ThreadActions, ThreadCard } from './ThreadCard';
 
 interface Props {
@@ -32,9 +33,7 @@ export function CommentList({
   const { record: summary } = usePlayerSummary(video.playerId);
   const { deleteComment } = useAnnotationWrites(video);
   const [isListLoaded, setIsListLoaded] = useState(false);
-  const [selection, setSelection] = useState<{ comment: VideoComment; isDeleting: boolean } | null>(
-    null,
-  );
+  const [selectedComment, setSelectedComment] = useState<VideoComment | null>(null);
   const activeIndex = activeThreads ? threads.records.indexOf(activeThreads[0]) : -1;
   // A rotation changes the rows' heights, so it scrolls again.
   const { width } = useWindowDimensions();
@@ -48,7 +47,7 @@ export function CommentList({
     threads.status === 'unreachable' && video.feedbackCount === 0 && video.lastReplyAt === null;
   const actions: ThreadActions | undefined = onOpenDraft && {
     onReply: thread => onOpenDraft({ kind: 'reply', thread }),
-    onOpenOptions: comment => setSelection({ comment, isDeleting: false }),
+    onOpenOptions: setSelectedComment,
   };
 
   return (
@@ -89,29 +88,11 @@ export function CommentList({
           </QueryState>
         }
       />
-      {selection && !selection.isDeleting && (
-        <Sheet title="Your comment" onClose={() => setSelection(null)}>
-          <Button
-            variant="secondary"
-            icon="edit"
-            label="Edit comment"
-            onPress={() => onOpenDraft?.({ kind: 'edit', comment: selection.comment })}
-          />
-          <Button
-            variant="destructive"
-            icon="trash"
-            label="Delete comment"
-            onPress={() => setSelection({ ...selection, isDeleting: true })}
-          />
-        </Sheet>
-      )}
-      {selection?.isDeleting && (
-        <ConfirmationPrompt
-          title="Delete your comment?"
-          message="Its text and drawings are removed for everyone. Replies to it stay."
-          confirmLabel="Delete"
-          onConfirm={() => deleteComment(selection.comment)}
-          onClose={() => setSelection(null)}
+      {selectedComment && (
+        <CommentOptionsSheet
+          onEdit={() => onOpenDraft?.({ kind: 'edit', comment: selectedComment })}
+          onDelete={() => deleteComment(selectedComment)}
+          onClose={() => setSelectedComment(null)}
         />
       )}
     </>

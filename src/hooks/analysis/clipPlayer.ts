@@ -103,8 +103,10 @@ export function createClipPlayer(clip: ClipInfo, platform: string): ClipPlayer {
       if (positionSec === null || seekTimer !== undefined || targetIndex !== previousTargetIndex) {
         return null;
       }
-      targetIndex = findFrameIndex(clip.frameTimesMs, positionSec * 1000);
-      return positionSec * 1000;
+      // Android returns whole milliseconds as a 32-bit float, which can fall just before a frame.
+      const positionMs = Math.round(positionSec * 1000);
+      targetIndex = findFrameIndex(clip.frameTimesMs, positionMs);
+      return positionMs;
     },
   };
 }

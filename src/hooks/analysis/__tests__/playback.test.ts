@@ -24,7 +24,7 @@ function createFakeVideo(clip, platform = 'ios') {
     seek: jest.fn(timeSec => (video.positionSec = timeSec)),
     pause: jest.fn(),
     resume: jest.fn(),
-    getCurrentPosition: async () => video.positionSec,
+    getCurrentPosition: async () => Math.fround(video.positionSec),
     getDisplayedIndex: () => SEEK_MODELS[platform](clip.frameTimesMs, video.positionSec),
   };
   player.setHandle(video);
@@ -99,6 +99,19 @@ test("a pause settles on the player's position, unless a step follows first", as
   playback.stepFrames(1);
   await jest.advanceTimersByTimeAsync(1000);
   expect(video.getDisplayedIndex()).toBe(61);
+});
+
+test('on Android, a pause before the player has advanced stays on the same frame', async () => {
+  const clip = buildClip(30, 30);
+  const { video, playback } = setUpPlayback(clip, 'android');
+  for (const expectedIndex of clip.frameTimesMs.slice(0, -1).keys()) {
+    playback.showFrame(expectedIndex);
+    await jest.advanceTimersByTimeAsync(1000);
+    playback.togglePlayback();
+    playback.togglePlayback();
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(video.getDisplayedIndex()).toBe(expectedIndex);
+  }
 });
 
 test('a loop whose end was chosen first returns to its start', async () => {
