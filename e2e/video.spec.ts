@@ -39,7 +39,7 @@ async function restartOnVideoTab(page) {
   await openTab(page, 'Video');
 }
 
-test('acceptance check 5: a 75-second clip is refused with the 60-second limit before any upload', async ({
+test('acceptance check 5: Upload refuses a 75-second recording with the 60-second limit', async ({
   openApp,
 }) => {
   const player = await createTestAccount('player');
@@ -48,8 +48,15 @@ test('acceptance check 5: a 75-second clip is refused with the 60-second limit b
   await expect(findText(page, 'Record your first stroke')).toBeVisible();
   await openCapture(page, 'Serve');
   await recordClip(page, 'Open camera');
+  await tapButton(page, 'Upload');
   await expect(findText(page, 'Clips can be up to 60 seconds. This one is 75.')).toBeVisible();
-  await checkScreen(page, 'video-capture');
+  await checkScreen(page, 'video-over-limit');
+  await tapButton(page, 'Save a copy');
+  await expect(page.getByLabel('Share sheet')).toContainText(/serve-[\d-]+\.mp4/);
+  await tapButton(page, 'Close share sheet');
+  await tapButton(page, 'Discard clip');
+  await tapButton(page, 'Discard');
+  await tapButton(page, 'Record a stroke');
 
   const clipBytes = readFileSync(getTestClipPath('30fps.mp4'));
   await chooseClip(page, {
@@ -58,6 +65,7 @@ test('acceptance check 5: a 75-second clip is refused with the 60-second limit b
     buffer: clipBytes.subarray(0, 3000),
   });
   await expect(findText(page, 'incomplete or damaged')).toBeVisible();
+  await checkScreen(page, 'video-capture');
   expect(await listDeviceFileTypes(page)).toEqual([]);
   expect(await listVideos(player)).toEqual([]);
 

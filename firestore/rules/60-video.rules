@@ -35,7 +35,7 @@
       allow get: if isViewer(getScopeId(id));
       allow list: if isViewer(resource.data.playerId);
       // A query may read at most 10 other documents, so the list across players uses a copy of
-      // staffIds that a trigger keeps current. Leaving the academy does not wait for that trigger.
+      // staffIds. A callable that removes staff updates the copy before it returns.
       allow list: if isSignedIn() && request.auth.uid in resource.data.staffIds
         && getCaller().academyId != null;
       allow create: if canUpload(request.resource.data)

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { getLimitMessage } from '../../domain/clip/limits';
 import { formatCount } from '../../domain/common/format';
 import type { ClipOrigin } from '../../domain/video/picker';
 import { useAction } from '../../hooks/common/useAction';
@@ -18,7 +19,10 @@ export function CaptureButtons({ playerId, cameraLabel, onDraftAdded }: Props): 
   const navigation = useAppNavigation();
   const { addDraft } = useDraftActions();
   const [strokeType] = useCaptureStroke();
-  const draftCount = useDrafts().length;
+  const drafts = useDrafts();
+  const draftCount = drafts.length;
+  // A coach learns of an over-limit recording while that player can still be filmed again.
+  const limitMessage = draftCount > 0 ? getLimitMessage(drafts[draftCount - 1]) : null;
   const [activeOrigin, setActiveOrigin] = useState<ClipOrigin>();
   const { runAction, isPending, errorMessage } = useAction(async (origin: ClipOrigin) => {
     setActiveOrigin(origin);
@@ -28,7 +32,7 @@ export function CaptureButtons({ playerId, cameraLabel, onDraftAdded }: Props): 
   });
   return (
     <>
-      <ErrorBanner message={errorMessage} />
+      <ErrorBanner message={errorMessage ?? limitMessage} />
       <Row align="stretch">
         <Button
           isFlexible

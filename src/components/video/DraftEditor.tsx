@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import VideoPlayer from 'react-native-video';
+import { getLimitMessage } from '../../domain/clip/limits';
 import type { LocalClip } from '../../domain/video/localClips';
 import type { Video } from '../../domain/video/schemas';
 import { formatClipFacts } from '../../domain/video/videos';
@@ -8,6 +9,7 @@ import { useClipSource } from '../../hooks/video/useClipSource';
 import { useDraftActions } from '../../hooks/video/useDraftActions';
 import { colors, radii } from '../../theme';
 import { AppText, Avatar, Button, Card, Column, ConfirmationPrompt, IconButton, Row } from '../ui';
+import { OverLimitNotice } from './OverLimitNotice';
 import { PlayerPickerSheet } from './PlayerPickerSheet';
 import { StrokeField } from './StrokeField';
 
@@ -41,6 +43,7 @@ export function DraftEditor({ draft, video, playerName }: Props): ReactNode {
           />
         </Row>
       )}
+      {getLimitMessage(draft) !== null && <OverLimitNotice video={video} />}
       <View aria-hidden style={styles.preview}>
         {source && (
           <VideoPlayer

@@ -1,7 +1,7 @@
 import type { ISOFile, Track } from 'mp4box';
 import { listTopLevelBoxes, readBox } from './boxes';
 import { applyEditList } from './editList';
-import { getDurationLimitMessage, getSizeLimitMessage } from './limits';
+import { getLimitMessage, getSizeLimitMessage } from './limits';
 import { parseMovie } from './movie';
 import { type ByteSource, type ClipInfo, clipInfoSchema } from './schemas';
 import { findCaptureFps } from './tags';
@@ -72,10 +72,10 @@ function buildClipInfo(indexBoxes: Uint8Array[]): ClipInfo | null {
 }
 
 /**
- * Indexes a clip from its sample tables, without reading its media data, and applies the limits.
+ * Indexes a clip of any length from its sample tables, without reading its media data.
  * It rejects only when `source.readRange` does.
  */
-export async function inspectClip(source: ByteSource): Promise<ClipInspection> {
+export async function indexClip(source: ByteSource): Promise<ClipInspection> {
   const boxes = (await listTopLevelBoxes(source)).filter(box => MOVIE_BOX_TYPES.includes(box.type));
   if (boxes.length === 0) {
     return refuseClip(NOT_VIDEO_MESSAGE);
@@ -100,9 +100,13 @@ export async function inspectClip(source: ByteSource): Promise<ClipInspection> {
   } catch {
     return refuseClip(sizeMessage ?? DAMAGED_MESSAGE);
   }
-  if (!clip) {
-    return refuseClip(NOT_VIDEO_MESSAGE);
-  }
-  const limitMessage = getDurationLimitMessage(clip.durationSec) ?? sizeMessage;
-  return limitMessage ? refuseClip(limitMessage) : { clip, validationMessage: null };
+  return clip ? { clip, validationMessage: null } : refuseClip(NOT_VIDEO_MESSAGE);
+}
+
+/** Indexes a clip, and refuses one that is over the upload limits. */
+export async function inspectClip(source: ByteSource): Promise<ClipInspection> {
+  const inspection = await indexClip(source);
+  const limitMessage =
+    inspection.clip && getLimitMessage({ ...inspection.clip, byteCount: source.byteCount });
+  return limitMessage ? refuseClip(limitMessage) : inspection;
 }

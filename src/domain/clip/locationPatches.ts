@@ -62,7 +62,7 @@ function listTrackPatches(movieBytes: Uint8Array, fileByteCount: number): BytePa
     .map(({ offset, size }) => ({ offset, bytes: new Uint8Array(size) }));
 }
 
-/** Lists the replacements that blank every location in a clip that `inspectClip` accepted. */
+/** Lists the replacements that blank every location in a clip that `indexClip` accepted. */
 export async function findLocationPatches(source: ByteSource): Promise<BytePatch[]> {
   let patches: BytePatch[] = [];
   for (const box of await listTopLevelBoxes(source)) {

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import {
   AppText,
+  Badge,
   Button,
   Card,
   Column,
@@ -12,6 +13,7 @@ import {
 } from '../../components/ui';
 import { DraftEditor } from '../../components/video/DraftEditor';
 import { videoCardStyles, VideoSummary } from '../../components/video/VideoSummary';
+import { getLimitMessage } from '../../domain/clip/limits';
 import { formatCount } from '../../domain/common/format';
 import { buildNewVideo } from '../../domain/video/videos';
 import { useAction } from '../../hooks/common/useAction';
@@ -78,9 +80,12 @@ export function VideoReviewScreen({ navigation }: ScreenProps<'VideoReview'>): R
           ) : (
             <Card key={draft.fileId} style={videoCardStyles.card}>
               <VideoSummary {...summaryProps} onPress={() => setExpandedFileId(draft.fileId)}>
-                <AppText variant="captionStrong" color="accent">
-                  Play or change
-                </AppText>
+                <Row isWrapping>
+                  {getLimitMessage(draft) !== null && <Badge label="Too long" tone="amber" />}
+                  <AppText variant="captionStrong" color="accent">
+                    Play or change
+                  </AppText>
+                </Row>
               </VideoSummary>
             </Card>
           );

@@ -1,5 +1,6 @@
 import { generateId } from '../../db/ids';
 import { buildVideoCreation } from '../../db/videos';
+import { getLimitMessage } from '../../domain/clip/limits';
 import { findLocationPatches } from '../../domain/clip/locationPatches';
 import { AppError } from '../../domain/common/errors';
 import { buildScopedId } from '../../domain/common/records';
@@ -24,6 +25,17 @@ interface DraftRequest extends PickedClip, Required<ClipLabels> {
   origin: ClipOrigin;
 }
 
+function assertWithinLimits(clip: Pick<LocalClip, 'durationSec' | 'byteCount'>): void {
+  const userMessage = getLimitMessage(clip);
+  if (userMessage) {
+    throw new AppError(
+      'refused',
+      `durationSec ${clip.durationSec} or byteCount ${clip.byteCount} exceeds its limit`,
+      { userMessage },
+    );
+  }
+}
+
 async function prepareDraft(
   library: ClipLibrary,
   fileId: string,
@@ -34,6 +46,10 @@ async function prepareDraft(
   const source = createByteSource(library, await files.moveFile(uri, path));
   // The container is validated first, because Android's thumbnail module crashes on a corrupt one.
   const { durationSec, codec } = await readClipInfo(source);
+  // A recording has no other copy, so it stays as a draft that the user can export and trim.
+  if (origin === 'library') {
+    assertWithinLimits({ durationSec, byteCount: source.byteCount });
+  }
   for (const { offset, bytes } of await findLocationPatches(source)) {
     await files.writeRange(path, offset, bytes);
   }
@@ -79,11 +95,16 @@ export async function importDraft(library: ClipLibrary, request: DraftRequest): 
   await library.store.flushState();
 }
 
-/** Creates the video record of each draft and queues its upload. Needs no network. */
+/**
+ * Creates the video record of each draft and queues its upload, without the network. If a draft is
+ * over the limits, it stays a draft and the call rejects after the others are queued.
+ */
 export async function sendDrafts(library: ClipLibrary): Promise<void> {
-  for (const draft of listClips(library).filter(({ stage }) => stage === 'draft')) {
+  const drafts = listClips(library).filter(({ stage }) => stage === 'draft');
+  for (const draft of drafts.filter(clip => !getLimitMessage(clip))) {
     await library.enqueueWrite(buildVideoCreation(draft, library.userId));
     library.store.dispatch(setStage({ fileId: draft.fileId, stage: 'queued' }));
   }
   await library.store.flushState();
+  drafts.forEach(assertWithinLimits);
 }

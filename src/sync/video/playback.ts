@@ -1,4 +1,4 @@
-import { inspectClip } from '../../domain/clip/inspectClip';
+import { indexClip } from '../../domain/clip/inspectClip';
 import type { ByteSource, ClipInfo } from '../../domain/clip/schemas';
 import { AppError } from '../../domain/common/errors';
 import type { Video } from '../../domain/video/schemas';
@@ -26,9 +26,9 @@ export function createByteSource(
 }
 
 export async function readClipInfo(source: ByteSource): Promise<ClipInfo> {
-  const { clip, validationMessage } = await inspectClip(source);
+  const { clip, validationMessage } = await indexClip(source);
   if (!clip) {
-    throw new AppError('refused', `inspectClip refused a file of ${source.byteCount} bytes`, {
+    throw new AppError('refused', `indexClip refused a file of ${source.byteCount} bytes`, {
       userMessage: validationMessage,
     });
   }

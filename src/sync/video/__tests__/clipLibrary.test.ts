@@ -81,6 +81,15 @@ test('a clip that the device cannot decode is refused, unless it was just record
   expect(listFileNames(library)).toEqual([`${fileId}.mp4`]);
 });
 
+test('an over-limit recording is kept and refused at upload, and the other drafts are queued', async () => {
+  const recording = await addDraft(library, '75-seconds.mp4', { origin: 'camera' });
+  await addDraft(library);
+  await expectUserMessage(sendDrafts(library), 'up to 60 seconds. This one is 75');
+  expect(listStages(library)).toEqual(['draft', 'queued']);
+  expect(library.enqueueWrite).toHaveBeenCalledTimes(1);
+  expect(await findLocalFile(library, recording.id)).not.toBeNull();
+});
+
 test('a full disk gives a message, and a draft stays a draft until its record is saved', async () => {
   jest.spyOn(library.files, 'moveFile').mockRejectedValueOnce(new Error('ENOSPC'));
   await expectUserMessage(addDraft(library), 'Free some storage space');
