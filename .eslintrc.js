@@ -59,7 +59,20 @@ module.exports = {
         '@typescript-eslint/no-explicit-any': 'error',
       },
     },
-    { files: ['src/**/*.tsx'], rules: { 'react-native/no-color-literals': 'error' } },
+    {
+      files: ['src/**/*.tsx'],
+      rules: {
+        'react-native/no-color-literals': 'error',
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              "JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal[value=' ']",
+            message: 'A string outside Text is an error on a phone but not in a browser.',
+          },
+        ],
+      },
+    },
     { files: ['dev/**', 'e2e/**', 'bench/**'], env: { browser: true, node: true, es2022: true } },
     { files: ['functions/**'], env: { node: true } },
     { files: TEST_FILES, env: { jest: true }, rules: { 'import/no-restricted-paths': 'off' } },

@@ -86,7 +86,7 @@ test("an academy's first week, through the screens alone", async ({ openApp }) =
     await openAnalysis(coach, /Serve/);
     await stepFrames(coach, 5);
     await addComment(coach, 'Toss a little further forward');
-    await openAnalysis(player, /New feedback/);
+    await openAnalysis(player, /New 1 coach comment/);
     await expect(findText(player, 'Toss a little further forward')).toBeVisible();
   });
 

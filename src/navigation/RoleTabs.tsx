@@ -2,7 +2,7 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Icon, type IconSource } from '../components/ui';
@@ -55,8 +55,8 @@ function getTabOptions(name: TabRootName): BottomTabNavigationOptions {
   };
 }
 
-export function RoleTabs(): ReactNode {
-  const { role } = useCurrentUser();
+/** Memoized, so that a change to the user's details does not render every tab again. */
+const TabNavigator = memo(({ role }: { role: Role }): ReactNode => {
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -77,6 +77,10 @@ export function RoleTabs(): ReactNode {
       ))}
     </Tabs.Navigator>
   );
+});
+
+export function RoleTabs(): ReactNode {
+  return <TabNavigator role={useCurrentUser().role} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ParentRequestList } from '../../components/academy/ParentRequestList';
 import { HealthBanner } from '../../components/health/HealthBanner';
 import { OwnInjurySection } from '../../components/injuries/OwnInjurySection';
@@ -9,6 +9,7 @@ import { WatchMetricsSection } from '../../components/readiness/WatchMetricsSect
 import { UnansweredPlayCard } from '../../components/training/UnansweredPlayCard';
 import { UpcomingSection } from '../../components/training/UpcomingSection';
 import { Button, QueryState, Screen } from '../../components/ui';
+import type { DateKey } from '../../domain/common/dates';
 import { formatDate, getFirstName } from '../../domain/common/format';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useToday } from '../../hooks/common/useClock';
@@ -40,6 +41,19 @@ function ReadinessCards({ playerId }: { playerId: string }): ReactNode {
   );
 }
 
+const TodayCards = memo(({ playerId, today }: { playerId: string; today: DateKey }): ReactNode => (
+  <>
+    <ReadinessCards playerId={playerId} />
+    <ParentRequestList />
+    <UnansweredPlayCard today={today} />
+    <HealthBanner />
+    <UpcomingSection today={today} />
+    <NutritionTodayCard playerId={playerId} />
+    <OwnInjurySection />
+    <WatchMetricsSection playerId={playerId} today={today} />
+  </>
+));
+
 export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactNode {
   const { id: playerId, displayName } = useCurrentUser();
   const today = useToday();
@@ -56,14 +70,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactNode {
         />
       }
     >
-      <ReadinessCards playerId={playerId} />
-      <ParentRequestList />
-      <UnansweredPlayCard today={today} />
-      <HealthBanner />
-      <UpcomingSection today={today} />
-      <NutritionTodayCard playerId={playerId} />
-      <OwnInjurySection />
-      <WatchMetricsSection playerId={playerId} today={today} />
+      <TodayCards playerId={playerId} today={today} />
     </Screen>
   );
 }
