@@ -1,3 +1,4 @@
+import { signInWithCustomToken } from 'firebase/auth';
 import { doc, getDocFromServer } from 'firebase/firestore';
 import { Timestamp } from 'firebase-admin/firestore';
 import {
@@ -7,7 +8,9 @@ import {
   toAppUrl,
 } from '../../../../dev/mail/inbox';
 import { createTestAccount, generateTestId } from '../../../../dev/testing/accounts';
+import { callAs } from '../../../../dev/testing/calls';
 import { closeTestClients, createTestClient } from '../../../../dev/testing/clients';
+import { loadFunctionParameters } from '../../../../dev/testing/functionParameters';
 import { generateTestEmail, readLatestMessage } from '../../../../dev/testing/mail';
 import { signInWithCode, signInWithPassword, signUpWithPassword } from '../../../../src/db/auth';
 import { invokeCallable } from '../../../../src/db/callables';
@@ -17,9 +20,12 @@ import { createProfileCallable } from '../../../../src/domain/account/profile';
 import {
   parseSignInUrl,
   requestSignInCodeCallable,
+  verifySignInCodeCallable,
 } from '../../../../src/domain/account/signInCode';
 import { getSignInScope } from '../codeSignIn';
 import { getCodeRef } from '../oneTimeCodes';
+
+jest.mock('firebase-functions/logger');
 
 const password = 'first password';
 const profile = {
@@ -32,13 +38,14 @@ const profile = {
 };
 
 let client;
+beforeAll(loadFunctionParameters);
 beforeEach(async () => {
   client = await createTestClient(null);
 });
 afterAll(closeTestClients);
 
-const sendRequest = email =>
-  invokeCallable(client, requestSignInCodeCallable, { email, purpose: 'signIn' });
+const sendRequest = email => callAs(null, requestSignInCodeCallable, { email, purpose: 'signIn' });
+const verifyCode = (email, code) => callAs(null, verifySignInCodeCallable, { email, code });
 const requestCode = email =>
   sendRequest(email).then(() => readLatestMessage(email).then(extractCode));
 const getOutcome = operation =>
@@ -72,7 +79,13 @@ test('a code is stored hashed for 10 minutes, creates the account and works once
   expect(Math.round(lifetimeMs / 60_000)).toBe(10);
 
   const outcomes = await Promise.all(
-    [1, 2].map(() => getOutcome(signInWithCode(client, { email, code }))),
+    [1, 2].map(() =>
+      getOutcome(
+        verifyCode(email, code).then(({ customToken }) =>
+          signInWithCustomToken(client.auth, customToken),
+        ),
+      ),
+    ),
   );
   expect(outcomes.sort()).toEqual(['codeExpired', 'success']);
   expect(client.auth.currentUser).toMatchObject({ email, emailVerified: true });
@@ -86,21 +99,17 @@ test.each([
   const code = await requestCode(email);
   const wrongCode = code === '000000' ? '000001' : '000000';
   for (let index = 0; index < attemptCount; index += 1) {
-    await expect(signInWithCode(client, { email, code: wrongCode })).rejects.toMatchObject({
-      kind: 'refused',
-    });
+    await expect(verifyCode(email, wrongCode)).rejects.toMatchObject({ code: 'permission-denied' });
   }
-  expect(await getOutcome(signInWithCode(client, { email, code }))).toBe(expectedOutcome);
+  expect(await getOutcome(verifyCode(email, code))).toBe(expectedOutcome);
 });
 
 test('a code fails for another address and after it expires', async () => {
   const email = generateTestEmail();
   const code = await requestCode(email);
-  expect(await getOutcome(signInWithCode(client, { email: generateTestEmail(), code }))).toBe(
-    'codeExpired',
-  );
+  expect(await getOutcome(verifyCode(generateTestEmail(), code))).toBe('codeExpired');
   await getCodeRef(getSignInScope(email)).update({ expiresAt: Timestamp.now() });
-  expect(await getOutcome(signInWithCode(client, { email, code }))).toBe('codeExpired');
+  expect(await getOutcome(verifyCode(email, code))).toBe('codeExpired');
 });
 
 test('the answers and the rate limit are the same with and without an account', async () => {

@@ -1,12 +1,14 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createTestAccount } from '../../../../dev/testing/accounts';
+import { callAs } from '../../../../dev/testing/calls';
 import { closeTestClients, createTestClient } from '../../../../dev/testing/clients';
-import { findStoredPaths, MEDIA_DIRECTORY } from '../../../../dev/testing/scanStoredData';
-import { sendCall } from '../../../../src/db/callables';
+import { loadFunctionParameters } from '../../../../dev/testing/functionParameters';
+import { MEDIA_DIRECTORY, scanStoredData } from '../../../../dev/testing/scanStoredData';
 import { sendQueueItem } from '../../../../src/db/queueTransport';
 import { buildSessionCreation } from '../../../../src/db/sessions';
 import { buildUserUpdate } from '../../../../src/db/users';
+import { createProfileCallable } from '../../../../src/domain/account/profile';
 import { usersCollection } from '../../../../src/domain/account/user';
 import { buildQueuedCall } from '../../../../src/domain/offline/writes';
 import { savePlansCallable } from '../../../../src/domain/training/staffPlans';
@@ -14,9 +16,12 @@ import { getAdminAuth, getDatabase, readRecord } from '../../core/firebase';
 import { deleteAccountHandler } from '../deletion';
 import { createPopulatedAcademy, sessionDetails } from './deletionFixture';
 
+jest.mock('firebase-functions/logger');
+
 const confirmation = { isConfirmed: true };
 const readFields = async documentPath => (await getDatabase().doc(documentPath).get()).data();
 
+beforeAll(loadFunctionParameters);
 afterAll(closeTestClients);
 
 /** Sends what a phone could have queued before the deletion. Each item may be refused. */
@@ -36,7 +41,7 @@ function replayQueue(client, userId, groupId) {
     timeZone: 'UTC',
   };
   return Promise.allSettled([
-    sendCall(client, { name: 'createProfile', input: profile }),
+    callAs({ id: userId }, createProfileCallable, profile),
     ...requests.map(request =>
       sendQueueItem(client, userId, { ...request, updatedAt: Date.now() }),
     ),
@@ -52,15 +57,17 @@ test('deleting a player, parent, coach and director leaves no trace and spares t
     const secondPhone = await createTestClient(accounts[actor]);
     await Promise.all([deleteAccount(actor), deleteAccount(actor)]);
     await replayQueue(secondPhone, id, groupId);
-    expect(await findStoredPaths(id)).toEqual([]);
+    const scan = await scanStoredData();
+    expect(scan.findPaths(id)).toEqual([]);
     await expect(getAdminAuth().getUserByEmail(email)).rejects.toMatchObject({
       code: 'auth/user-not-found',
     });
+    return scan;
   }
   // Readiness is derived, so a trigger can still add or remove one of its documents.
-  const teammatePaths = (await findStoredPaths(teammate.id)).filter(
-    storedPath => !storedPath.includes(parent.id) && !storedPath.startsWith('readiness/'),
-  );
+  const teammatePaths = (await scanStoredData())
+    .findPaths(teammate.id)
+    .filter(storedPath => !storedPath.includes(parent.id) && !storedPath.startsWith('readiness/'));
   expect(teammatePaths.length).toBeGreaterThan(20);
 
   await expect(deleteAccount('director')).rejects.toMatchObject({
@@ -72,16 +79,16 @@ test('deleting a player, parent, coach and director leaves no trace and spares t
   const clipPath = path.join(MEDIA_DIRECTORY, `clips/${player.id}_own`);
   rmSync(clipPath);
   mkdirSync(clipPath);
-  await expect(deleteAccount('player')).rejects.toMatchObject({ kind: 'failed' });
+  await expect(deleteAccount('player')).rejects.toMatchObject({ code: 'internal' });
   expect((await readRecord(usersCollection, player.id)).isDeleting).toBe(true);
   rmSync(clipPath, { recursive: true });
   writeFileSync(clipPath, 'clip');
 
   await expectCompleteDeletion('player');
   await expectCompleteDeletion('parent');
-  await expectCompleteDeletion('coach');
+  const coachScan = await expectCompleteDeletion('coach');
 
-  expect(await findStoredPaths(teammate.id)).toEqual(expect.arrayContaining(teammatePaths));
+  expect(coachScan.findPaths(teammate.id)).toEqual(expect.arrayContaining(teammatePaths));
   expect(await readFields(`videos/${teammate.id}_filmed`)).toMatchObject({ ownerId: teammate.id });
   expect(await readFields(`sessions/${teammate.id}_plan`)).toMatchObject({
     plannedBy: null,
@@ -94,8 +101,8 @@ test('deleting a player, parent, coach and director leaves no trace and spares t
   });
 
   await callServer('teammate', 'leaveAcademy');
-  await expectCompleteDeletion('director');
-  expect(await findStoredPaths(academyId)).toEqual([]);
+  const directorScan = await expectCompleteDeletion('director');
+  expect(directorScan.findPaths(academyId)).toEqual([]);
 }, 180_000);
 
 test('deletion needs a sign-in from the last 5 minutes, and resuming it does not', async () => {

@@ -4,9 +4,8 @@ import { buildDocument, writeDocuments } from '../../../../dev/seed/documents';
 import { ROOT_DIRECTORY } from '../../../../dev/stack/environment';
 import { createTestAcademy, linkTestParent } from '../../../../dev/testing/academy';
 import { createTestAccount } from '../../../../dev/testing/accounts';
-import { createTestClient } from '../../../../dev/testing/clients';
+import { callAs } from '../../../../dev/testing/calls';
 import { MEDIA_DIRECTORY } from '../../../../dev/testing/scanStoredData';
-import { sendCall } from '../../../../src/db/callables';
 import { toDateKey } from '../../../../src/domain/common/dates';
 import { savePlansCallable } from '../../../../src/domain/training/staffPlans';
 import { videosCollection } from '../../../../src/domain/video/schemas';
@@ -85,11 +84,7 @@ export async function createPopulatedAcademy() {
   const [player, teammate] = players;
   const parent = await createTestAccount('parent');
   const accounts = { director, coach, player, teammate, parent };
-  const clients = {};
-  for (const [name, account] of Object.entries(accounts)) {
-    clients[name] = await createTestClient(account);
-  }
-  const callServer = (actor, name, input = {}) => sendCall(clients[actor], { name, input });
+  const callServer = (actor, name, input = {}) => callAs(accounts[actor], { name }, input);
   const { date } = sessionDetails;
 
   await linkTestParent(player, parent);

@@ -1,9 +1,7 @@
-import { DEMO_PASSWORD } from '../../../../dev/config';
 import { extractCode } from '../../../../dev/mail/inbox';
-import { closeTestClients, createTestClient } from '../../../../dev/testing/clients';
+import { callAs, selectProjectWithoutTriggers } from '../../../../dev/testing/calls';
+import { loadFunctionParameters } from '../../../../dev/testing/functionParameters';
 import { generateTestEmail, readLatestMessage } from '../../../../dev/testing/mail';
-import { signUpWithPassword } from '../../../../src/db/auth';
-import { sendCall } from '../../../../src/db/callables';
 import { guardianApprovalsCollection } from '../../../../src/domain/account/guardianApproval';
 import { usersCollection } from '../../../../src/domain/account/user';
 import { playerSummariesCollection } from '../../../../src/domain/players/summary';
@@ -20,25 +18,25 @@ const profile = {
   timeZone: 'UTC',
 };
 
-afterAll(closeTestClients);
+selectProjectWithoutTriggers();
+loadFunctionParameters();
 
 async function createNewAccount() {
-  const client = await createTestClient(null);
   const email = generateTestEmail();
-  await signUpWithPassword(client, { email, password: DEMO_PASSWORD });
-  const callServer = (name, input) => sendCall(client, { name, input });
+  const { uid: id } = await getAdminAuth().createUser({ email });
+  const callServer = (name, input) => callAs({ id, email }, { name }, input);
   async function requestGuardianCode(guardianEmail) {
     await callServer('requestGuardianCode', { guardianEmail, displayName: 'Ana' });
     return { guardianEmail, code: extractCode(await readLatestMessage(guardianEmail)) };
   }
-  return { id: client.auth.currentUser.uid, email, callServer, requestGuardianCode };
+  return { id, email, callServer, requestGuardianCode };
 }
 
-test('createProfile sets the role once, with the summary and the claims', async () => {
+test.concurrent('createProfile sets the role once, with the summary and the claims', async () => {
   const { id, callServer } = await createNewAccount();
   for (const changes of [{ birthYear: null }, { birthYear: currentYear }, { role: 'admin' }]) {
     await expect(callServer('createProfile', { ...profile, ...changes })).rejects.toMatchObject({
-      kind: 'refused',
+      code: 'invalid-argument',
     });
   }
   const input = { ...profile, academyId: 'harbour', entitlements: { assistantDailyQuota: 999 } };
@@ -61,31 +59,34 @@ test('createProfile sets the role once, with the summary and the claims', async 
   expect((await getAdminAuth().getUser(id)).customClaims).toMatchObject({ role: 'player' });
 });
 
-test("a player who may be under 13 needs a guardian's code, whatever year follows", async () => {
-  const { id, email, callServer, requestGuardianCode } = await createNewAccount();
-  const childProfile = { ...profile, birthYear: childBirthYear };
-  expect(await callServer('createProfile', childProfile)).toEqual({ isApprovalRequired: true });
-  expect(await callServer('createProfile', profile)).toEqual({ isApprovalRequired: true });
-  expect(await readRecord(usersCollection, id)).toBeNull();
+test.concurrent(
+  "a player who may be under 13 needs a guardian's code, whatever year follows",
+  async () => {
+    const { id, email, callServer, requestGuardianCode } = await createNewAccount();
+    const childProfile = { ...profile, birthYear: childBirthYear };
+    expect(await callServer('createProfile', childProfile)).toEqual({ isApprovalRequired: true });
+    expect(await callServer('createProfile', profile)).toEqual({ isApprovalRequired: true });
+    expect(await readRecord(usersCollection, id)).toBeNull();
 
-  await expect(requestGuardianCode(email.replace('@', '+mum@'))).rejects.toMatchObject({
-    details: { reason: 'ownAddress' },
-  });
-  const approval = await requestGuardianCode(generateTestEmail());
-  await expect(
-    callServer('verifyGuardianCode', { ...approval, guardianEmail: generateTestEmail() }),
-  ).rejects.toMatchObject({ kind: 'refused' });
-  await callServer('verifyGuardianCode', approval);
-  await callServer('verifyGuardianCode', approval);
-  expect(await callServer('createProfile', childProfile)).toEqual({ isApprovalRequired: false });
+    await expect(requestGuardianCode(email.replace('@', '+mum@'))).rejects.toMatchObject({
+      details: { reason: 'ownAddress' },
+    });
+    const approval = await requestGuardianCode(generateTestEmail());
+    await expect(
+      callServer('verifyGuardianCode', { ...approval, guardianEmail: generateTestEmail() }),
+    ).rejects.toMatchObject({ code: 'permission-denied' });
+    await callServer('verifyGuardianCode', approval);
+    await callServer('verifyGuardianCode', approval);
+    expect(await callServer('createProfile', childProfile)).toEqual({ isApprovalRequired: false });
 
-  expect((await readRecord(guardianApprovalsCollection, id)).approval).toEqual({
-    guardianEmail: approval.guardianEmail,
-    approvedAt: expect.any(Number),
-  });
-});
+    expect((await readRecord(guardianApprovalsCollection, id)).approval).toEqual({
+      guardianEmail: approval.guardianEmail,
+      approvedAt: expect.any(Number),
+    });
+  },
+);
 
-test('changing the birth year to one under 13 needs the approval too', async () => {
+test.concurrent('changing the birth year to one under 13 needs the approval too', async () => {
   const { id, callServer, requestGuardianCode } = await createNewAccount();
   await callServer('createProfile', profile);
   async function changeBirthYear(birthYear) {
