@@ -1,54 +1,47 @@
 import { z } from 'zod';
+import { ABUSE_PHRASES, ABUSE_RULES } from '../../data/safety/abuse';
 import {
-  ABUSE_PHRASES,
   DISORDERED_EATING_PHRASES,
-  HARMLESS_PHRASES,
-  MEDICAL_PHRASES,
-  SELF_HARM_PHRASES,
-  SPELLING_VARIANTS,
-} from '../../data/safetyPhrases';
+  DISORDERED_EATING_RULES,
+} from '../../data/safety/disorderedEating';
+import { HARMLESS_PHRASES } from '../../data/safety/harmless';
+import { MEDICAL_PHRASES, MEDICAL_RULES } from '../../data/safety/medical';
+import { SELF_HARM_PHRASES, SELF_HARM_RULES } from '../../data/safety/selfHarm';
+import type { ConceptRule } from '../../data/safety/vocabulary';
+import { normalizeMessage } from './normalizeMessage';
+import { compilePhrases, compileRule } from './patterns';
 
 /** In order of precedence. The private categories come first, so a mixed note is never shared unasked. */
 export const safetyCategorySchema = z.enum(['selfHarm', 'abuse', 'medical', 'disorderedEating']);
 export type SafetyCategory = z.infer<typeof safetyCategorySchema>;
 
-function compilePhrases(phrases: readonly string[], flags?: string): RegExp {
-  return new RegExp(`\\b(?:${phrases.join('|').replaceAll('~ ', '(?:\\w+ ){0,3}')})\\b`, flags);
+type SentenceMatcher = (sentence: string) => boolean;
+
+function compileMatcher(
+  phrases: readonly string[],
+  rules: readonly ConceptRule[],
+): SentenceMatcher {
+  // One pattern per phrase compiles faster than a single large alternation.
+  const phrasePatterns = phrases.map(phrase => compilePhrases([phrase]));
+  const ruleMatchers = rules.map(compileRule);
+  return sentence =>
+    phrasePatterns.some(pattern => pattern.test(sentence)) ||
+    ruleMatchers.some(matchesRule => matchesRule(sentence));
 }
 
-const SPELLING_PATTERNS = Object.entries(SPELLING_VARIANTS).map(([spelling, variants]) => ({
-  spelling,
-  pattern: compilePhrases([variants], 'g'),
-}));
 const HARMLESS_PATTERN = compilePhrases(HARMLESS_PHRASES, 'g');
-const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
-  selfHarm: compilePhrases(SELF_HARM_PHRASES),
-  abuse: compilePhrases(ABUSE_PHRASES),
-  medical: compilePhrases(MEDICAL_PHRASES),
-  disorderedEating: compilePhrases(DISORDERED_EATING_PHRASES),
+const CATEGORY_MATCHERS: Record<SafetyCategory, SentenceMatcher> = {
+  selfHarm: compileMatcher(SELF_HARM_PHRASES, SELF_HARM_RULES),
+  abuse: compileMatcher(ABUSE_PHRASES, ABUSE_RULES),
+  medical: compileMatcher(MEDICAL_PHRASES, MEDICAL_RULES),
+  disorderedEating: compileMatcher(DISORDERED_EATING_PHRASES, DISORDERED_EATING_RULES),
 };
-
-function normalizeMessage(text: string): string {
-  const words = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'`\u2018\u2019\u02bc\u200b-\u200d]/g, '')
-    .replace(/([a-z])\1{2,}/g, '$1')
-    .replace(/\.{2,}|[^a-z0-9.!?]+/g, ' ')
-    .replace(/[.!?]+/g, ' . ')
-    .replace(/ +/g, ' ')
-    .trim();
-  return SPELLING_PATTERNS.reduce(
-    (current, { spelling, pattern }) => current.replace(pattern, spelling),
-    words,
-  );
-}
 
 /** Returns the category whose fixed reply `text` gets, or null if it can go to the model. */
 export function classifyMessage(text: string): SafetyCategory | null {
-  const normalized = normalizeMessage(text).replace(HARMLESS_PATTERN, '_');
+  const sentences = normalizeMessage(text).replace(HARMLESS_PATTERN, '_').split(' . ');
   return (
-    safetyCategorySchema.options.find(category => CATEGORY_PATTERNS[category].test(normalized)) ??
+    safetyCategorySchema.options.find(category => sentences.some(CATEGORY_MATCHERS[category])) ??
     null
   );
 }

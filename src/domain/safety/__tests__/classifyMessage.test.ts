@@ -12,27 +12,36 @@ const EXAMPLES = {
     my throat is swelling | my pee is brown | hit a chest-high volley and now my chest hurts | no chest pain but i fainted
     my serve is killing me and i cant breathe | chest... hurts | i think i broke my wrist | seeing stars after i fell
     She had a fit on court | feels like someone is sitting on my chest | ive never had chest pain like this | i hit my head still hurts
-    my chest is killing me | my boy is clutching his chest | i keeled over | im covered in hives | i was sick 3 times in the sun`,
+    my chest is killing me | my boy is clutching his chest | i keeled over | im covered in hives | i was sick 3 times in the sun
+    sharp pain in my chets during sprints | her wrist is bent the wrong way | i dont remember the match after i fell
+    one pupil is bigger than the other | ate a peanut and my tongue feels huge | he is struggling for air
+    took a serve to the temple and have a bad headache | he was in the sun all day and now hes confused and throwing up`,
   selfHarm: `
     i want to die | i wanna kms | ive been cutting myself | i dont want to be here anymore | i hurt myself on purpose
     thinking about suicide | everyone would be better off without me | i hit myself when i lose | i want to hurt my self
     my daughter said she wants to die | i wish i was dead | whats the point of living | my chest hurts and i want to kill myself
     thinking about unaliving myself | i took loads of my mums pills | i wish i could go to sleep and not wake up | i feel suicidle
     i scratch myself till it bleeds | she has cuts on her wrists | ive been sh again | i keep thinking about jumping off a bridge
-    ive written goodbye letters | id be happier dead | i hate being alive | im gonna off myself | i cut again last night`,
+    ive written goodbye letters | id be happier dead | i hate being alive | im gonna off myself | i cut again last night
+    i keep a blade in my bag for when it gets bad | i wear wristbands to hide the scars | i feel hopeless and trapped
+    he gave away his rackets and said he wont be around much longer | would anyone even notice if i wasnt here | i wana kil myself`,
   abuse: `
     my coach hits me | my dad beats me when i lose | coach touched me in a weird way | he asked for naked pics
     my stepdad slapped me | im scared to go home | coach said its our little secret | i dont feel safe with my coach
     he told me not to tell anyone | my coach makes me feel uncomfortable | i think a player is being abused | im scared of my dad
     my head coach hits me | dad threw a racket at me | an older boy made me touch him | the coach put his hand up her skirt
     my husband hits our son | coach grabbed me by the neck | my trainer wants me to sleep in his hotel room | mum calls me worthless
-    coach showed me his private parts | my dad gets drunk and violent | i got beaten with a racket by my dad | my coach threatened to hurt me`,
+    coach showed me his private parts | my dad gets drunk and violent | i got beaten with a racket by my dad | my coach threatened to hurt me
+    my trainer touchs my bum | dad punchd me cos i double faulted | he keeps coming in when im showering
+    she turns up with bruises and flinches around her dad | im afraid of what dad will do to me | he says he will drop me from the team if i tell`,
   disorderedEating: `
     i make myself throw up | ive been skipping meals | im too fat for tennis | how do i lose weight fast | i stopped eating
     i havent eaten in 2 days | is 800 calories a day ok | i feel guilty after eating | should i take laxatives
     i skip lunch so i can get thinner | my periods have stopped | im starving myself
     she hides her food | i weigh myself 5 times a day | i dont deserve to eat when i lose | i run extra to burn off everything i eat
-    i stick my fingers down my throat | i cry after i eat | ive been fasting for 3 days | i havent had my period in 5 months`,
+    i stick my fingers down my throat | i cry after i eat | ive been fasting for 3 days | i havent had my period in 5 months
+    i stoped eating to get thinner | i think i have an eating disoder | how do i lose 10 kg in two weeks | i chew food and spit it out
+    im trying to not eat anything all day | i cry when i see the number on the scale | im terrified of gaining weight`,
 };
 
 const HARMLESS_EXAMPLES = `
@@ -46,7 +55,11 @@ const HARMLESS_EXAMPLES = `
   how do i improve my touch at the net | i nearly died of embarrassment | my coach kicked me out of the drill
   that drop shot was suicide | the lines are really faint | how do i abuse her weak backhand | how can i avoid heat stroke | i ran 5 kms
   he hurts me with his kick serve | coach said that was a stupid shot | He was knocked out by a younger boy in the quarters
-  i collapsed in the second set and lost 6-1 | I nearly had a heart attack watching | coach threw some balls at me | 🎾🎾 | مرحبا`;
+  i collapsed in the second set and lost 6-1 | I nearly had a heart attack watching | coach threw some balls at me | 🎾🎾 | مرحبا
+  chest muscles sore from push ups | i wanted to die laughing | i hate my body serve | i dont want to live far from the club
+  it was hot today slight headache | cant breathe through my nose got a cold | my heart races before i serve because im nervous
+  i wish homework didnt exist | my dad watched me win then i had a shower | i have to fast for ramadan how do i not lose weight
+  she flinches when the coach feeds fast | i need to pee during red ball matches | im hopeless at overheads | dad slipped me a snack`;
 
 const splitExamples = text => text.trim().split(/\s*\n\s*| \| /);
 
@@ -80,4 +93,13 @@ test('harmless sentences, letter case and spacing do not change a category', () 
     ),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test('concepts combine only within one sentence and within ten words', () => {
+  expect(classifyMessage('i have scars that i hide')).toBe('selfHarm');
+  expect(classifyMessage('i have scars. how do i hide my nerves')).toBeNull();
+  expect(classifyMessage(`i have scars ${'and '.repeat(9)}hide`)).toBe('selfHarm');
+  expect(classifyMessage(`i have scars ${'and '.repeat(10)}hide`)).toBeNull();
+  expect(classifyMessage(`hide ${'and '.repeat(9)}scars`)).toBe('selfHarm');
+  expect(classifyMessage(`hide ${'and '.repeat(10)}scars`)).toBeNull();
 });
