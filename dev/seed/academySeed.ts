@@ -44,6 +44,7 @@ export function buildDocuments({ nowMs }: SeedContext): SeedDocument[] {
           academyName: ACADEMY.name,
           displayName,
           email: getDemoEmail(id),
+          isEmailVerified: true,
           createdAt: nowMs - 3 * MS_PER_HOUR,
         }),
     ),

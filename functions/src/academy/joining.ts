@@ -43,7 +43,7 @@ async function writeCoachRequest(
   academy: Academy,
   transaction: Transaction,
 ): Promise<void> {
-  const [{ email = '' }, requestCount] = await Promise.all([
+  const [{ email = '', emailVerified }, requestCount] = await Promise.all([
     getAdminAuth().getUser(coach.id),
     countAcademyRecords(coachRequestsCollection, academy.id),
   ]);
@@ -58,6 +58,7 @@ async function writeCoachRequest(
     academyName: academy.name,
     displayName: coach.displayName,
     email,
+    isEmailVerified: emailVerified,
     createdAt: Date.now(),
   });
 }

@@ -7,6 +7,9 @@ import { useNow } from '../../hooks/common/useClock';
 import { AppText, Section, useToast } from '../ui';
 import { RequestCard } from './RequestCard';
 
+const UNVERIFIED_EMAIL_WARNING =
+  "This email isn't confirmed, so anyone could have typed it. Ask the coach whether the request is theirs before you approve.";
+
 export function CoachRequestList(): ReactNode {
   const { records: requests } = useCoachRequests();
   const answerRequest = useCallable(answerCoachRequestCallable);
@@ -15,11 +18,12 @@ export function CoachRequestList(): ReactNode {
   return (
     requests.length > 0 && (
       <Section title="Waiting to coach">
-        {requests.map(({ id, displayName, email, createdAt }) => (
+        {requests.map(({ id, displayName, email, isEmailVerified, createdAt }) => (
           <RequestCard
             key={id}
             displayName={displayName}
             subtitle={`${email}\nAsked ${formatElapsedTime(createdAt, nowMs)}`}
+            explanation={isEmailVerified ? undefined : UNVERIFIED_EMAIL_WARNING}
             acceptLabel="Approve"
             onAnswer={async isApproved => {
               await answerRequest({ coachId: id, isApproved });

@@ -49,6 +49,8 @@ const coachRequestSchema = z.object({
   academyName: z.string(),
   displayName: displayNameSchema,
   email: z.string(),
+  /** False after a password sign-up, which accepts any address. */
+  isEmailVerified: z.boolean(),
   createdAt: instantSchema,
 });
 export type CoachRequest = RecordOf<typeof coachRequestSchema>;

@@ -22,7 +22,7 @@ import {
   parentLinksCollection,
 } from '../../../../src/domain/academy/parentLinks';
 import { videosCollection } from '../../../../src/domain/video/schemas';
-import { readRecord } from '../../core/firebase';
+import { getAdminAuth, readRecord } from '../../core/firebase';
 import { assertCanLeaveAcademy, removeUserRelationships } from '../userDeletion';
 import {
   expectConsistentAccess,
@@ -58,11 +58,13 @@ test('a player joins at once and a coach only when approved', async () => {
 
   const answerRequest = isApproved =>
     callAs(director, answerCoachRequestCallable, { coachId: coach.id, isApproved });
+  await getAdminAuth().updateUser(coach.id, { emailVerified: false });
   await callAs(coach, joinAcademyCallable, { code });
   await callAs(director, renameAcademyCallable, { name: 'Lakeside' });
   expect(await readRecord(coachRequestsCollection, coach.id)).toMatchObject({
     academyName: 'Lakeside',
     email: coach.email,
+    isEmailVerified: false,
   });
   expect(await readClaims(coach)).toEqual({ role: 'coach', academyId: null });
   await answerRequest(false);
