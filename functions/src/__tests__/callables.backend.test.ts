@@ -1,7 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { parseEnv } from 'node:util';
-import { getStackDirectory } from '../../../dev/stack/environment';
 import { callAs, SERVER_HANDLERS } from '../../../dev/testing/calls';
+import { loadFunctionParameters } from '../../../dev/testing/functionParameters';
 import { ACTORS } from '../../../firestore/__tests__/rulesTable';
 import { getAdminAuth } from '../core/firebase';
 import { createCallableFixture } from './callableFixture';
@@ -144,12 +142,7 @@ async function checkRow([title, expectedActors, buildInput, options = {}]) {
 }
 
 async function createFixture() {
-  for (const fileName of ['.env.local', '.secret.local']) {
-    Object.assign(
-      process.env,
-      parseEnv(readFileSync(`${getStackDirectory()}/functions/${fileName}`, 'utf8')),
-    );
-  }
+  loadFunctionParameters();
   fixture = await createCallableFixture();
   fixtureDocuments = await readAllDocuments();
 }

@@ -27,9 +27,8 @@ import { playerSummariesCollection } from '../../../src/domain/players/summary';
 import { createRefusal } from '../core/errors';
 import { getDatabase, getDocumentRef, readRecord } from '../core/firebase';
 import { readRecordsById } from './records';
+import { PLAYERS_PER_TRANSACTION } from './transactionSize';
 
-/** Keeps a transaction over summaries well under Firestore's limit of 10 MiB. */
-export const PLAYERS_PER_TRANSACTION = 200;
 const CONCURRENT_TRANSACTION_COUNT = 16;
 
 const accessCollection = defineCollection(playerSummariesCollection.name, playerAccessSchema);

@@ -22,17 +22,13 @@ import { createRefusal } from '../core/errors';
 import { getDatabase, getDocumentRef, readRecord, readRecords } from '../core/firebase';
 import { ALL_ROLES, createUserHandler } from '../core/handlers';
 import { removeFormerStaffFromVideos } from '../video/derivedFields';
-import {
-  PLAYERS_PER_TRANSACTION,
-  readPlayerAccess,
-  writeGroup,
-  writeGroupChanges,
-} from './accessLists';
+import { readPlayerAccess, writeGroup, writeGroupChanges } from './accessLists';
 import { assertIsDirector } from './callerChecks';
 import { syncClaims } from './claims';
 import { deleteUpcomingPlans } from './groupPlans';
 import { deleteGroupRecords } from './groups';
 import { readAcademyRecords, readMembership, readRecordsById } from './records';
+import { PLAYERS_PER_TRANSACTION } from './transactionSize';
 
 export async function assertCanDepart(
   academy: Academy,

@@ -121,13 +121,13 @@ async function saveGroup(
   }
   const after = { ...before, ...details.data };
 
-  const namesake = after.name !== before.name && (await findGroupByName(after, transaction));
-  if (namesake) {
-    const isRepeatedCreation = !edit.groupId && isSameMembership(namesake, after);
+  const sameNameGroup = after.name !== before.name && (await findGroupByName(after, transaction));
+  if (sameNameGroup) {
+    const isRepeatedCreation = !edit.groupId && isSameMembership(sameNameGroup, after);
     if (!isRepeatedCreation) {
       throw createRefusal('duplicateGroupName', 'Your academy already has a group with this name.');
     }
-    return [{ before: namesake, after: namesake }];
+    return [{ before: sameNameGroup, after: sameNameGroup }];
   }
 
   const change = { before, after };

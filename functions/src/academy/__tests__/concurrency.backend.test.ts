@@ -29,6 +29,7 @@ import {
   saveGroup,
 } from './support';
 
+jest.mock('../transactionSize', () => ({ PLAYERS_PER_TRANSACTION: 20 }));
 selectProjectWithoutTriggers();
 
 async function listOutcomes(calls) {
@@ -145,8 +146,8 @@ test.concurrent('only one of two parents redeems a code', async () => {
   ).toEqual(['applied', 'usedCode']);
 });
 
-test('a handover and a removal that span several transactions reach every player', async () => {
-  const { academyId, groupId, director, coach, players } = await createLargeTestAcademy(240);
+test.concurrent('a handover and a removal in several transactions reach every player', async () => {
+  const { academyId, groupId, director, coach, players } = await createLargeTestAcademy(32);
   const successor = await createTestMember(academyId, 'coach');
   await Promise.all([
     callAs(director, transferAcademyCallable, { coachId: successor.id }),
@@ -160,7 +161,7 @@ test('a handover and a removal that span several transactions reach every player
   await expectConsistentAccess(academyId, players);
 });
 
-test('an interrupted handover holds both people until the director repeats it', async () => {
+test.concurrent('an interrupted handover blocks both departures until it is repeated', async () => {
   const { academyId, director, coach, players } = await createTestAcademy({ playerCount: 1 });
   const successor = await createTestMember(academyId, 'coach');
   await getDocumentRef(academiesCollection, academyId).update({ successorId: successor.id });
