@@ -21,6 +21,11 @@
       * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its size, as on a phone. At size 0, FlashList renders every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -9,6 +9,6 @@ export const assistantFeature: Feature = {
     Ask: AskScreen,
     Assessments: AssessmentsScreen,
     ParentAssessmentResult: ParentAssessmentResultScreen,
+    ParentQuestionnaire: ParentQuestionnaireScreen,
   },
-  fullScreens: { ParentQuestionnaire: ParentQuestionnaireScreen },
 };
