@@ -1,4 +1,4 @@
-import { doc, writeBatch } from 'firebase/firestore';
+import { doc, writeBatch } from 'firebase/firestore/lite';
 import { listDates } from '../../src/domain/common/dates';
 import {
   buildDelete,

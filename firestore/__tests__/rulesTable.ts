@@ -1,84 +1,70 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { initializeApp } from 'firebase/app';
 import {
   collection,
+  connectFirestoreEmulator,
+  getFirestore,
   deleteDoc,
   doc,
-  getDocFromServer,
-  getDocsFromServer,
+  getDoc,
+  getDocs,
   query,
   setDoc,
   setLogLevel,
   updateDoc,
   where,
   writeBatch,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { LOOPBACK_HOST } from '../../dev/config';
 import { getStackDirectory, getStackPorts } from '../../dev/stack/environment';
-import { buildNewUser } from '../../src/domain/account/user';
-import { buildInitialSummary } from '../../src/domain/players/summary';
+import { ACTORS, BASE_DOCUMENTS, buildActorUser, buildToken, VIEWERS } from './actors';
 
-/** Each actor's uid is its name. Every token claims the access that its holder has or once had. */
-const ACTOR_ROLES = {
-  player: 'player',
-  teammate: 'player',
-  parent: 'parent',
-  pendingParent: 'parent',
-  formerParent: 'parent',
-  coach: 'coach',
-  otherCoach: 'coach',
-  unapprovedCoach: 'coach',
-  removedCoach: 'coach',
-  director: 'director',
-  otherDirector: 'director',
-};
-const ACADEMY_IDS = { unapprovedCoach: null, removedCoach: null, otherDirector: 'otherAcademy' };
+export { ACTORS, buildActorUser, STAFF, VIEWERS } from './actors';
 
-export const ACTORS = ['signedOut', ...Object.keys(ACTOR_ROLES)];
-export const STAFF = ['coach', 'director'];
-export const VIEWERS = ['player', 'parent', ...STAFF];
+const projectId = `demo-rules-${process.env.JEST_WORKER_ID}`;
+const port = getStackPorts().firestore;
 
-export function buildActorUser(actor, fields = {}) {
-  const academyId = actor in ACADEMY_IDS ? ACADEMY_IDS[actor] : 'academy';
-  return buildNewUser(
-    { role: ACTOR_ROLES[actor], displayName: actor, timeZone: 'UTC', academyId, ...fields },
-    1,
-  );
+/** The lite client sends single requests. The full one reopens its stream after each refusal. */
+function createDatabase(appName, mockUserToken) {
+  const database = getFirestore(initializeApp({ projectId }, appName));
+  connectFirestoreEmulator(database, LOOPBACK_HOST, port, { mockUserToken });
+  return database;
 }
 
-function buildActorSummary(actor, groupId, viewerIds, staffIds) {
-  return {
-    ...buildInitialSummary(actor, buildActorUser(actor)),
-    academyId: 'academy',
-    groupIds: [groupId],
-    viewerIds,
-    staffIds,
-  };
+const databases = Object.fromEntries(
+  ACTORS.map(actor => [actor, createDatabase(actor, buildToken(actor))]),
+);
+// The emulator applies no rules to the token "owner".
+const adminDatabase = createDatabase('admin', 'owner');
+
+function storeDocuments(documents) {
+  const batch = writeBatch(adminDatabase);
+  for (const [path, fields] of Object.entries(documents)) {
+    fields ? batch.set(doc(adminDatabase, path), fields) : batch.delete(doc(adminDatabase, path));
+  }
+  return batch.commit();
 }
 
-const BASE_DOCUMENTS = {
-  ...Object.fromEntries(
-    Object.keys(ACTOR_ROLES).map(actor => [`users/${actor}`, buildActorUser(actor)]),
-  ),
-  'groups/group': {
-    academyId: 'academy',
-    name: 'Group',
-    coachIds: ['coach'],
-    playerIds: ['player', 'teammate'],
-    staffIds: STAFF,
-  },
-  'playerSummaries/player': buildActorSummary('player', 'group', VIEWERS, STAFF),
-  'playerSummaries/teammate': buildActorSummary('teammate', 'group', ['teammate', ...STAFF], STAFF),
-};
+let environment;
+beforeAll(async () => {
+  setLogLevel('silent');
+  const rules = readFileSync(`${getStackDirectory()}/firestore.rules`, 'utf8');
+  environment = await initializeTestEnvironment({
+    projectId,
+    firestore: { host: LOOPBACK_HOST, port, rules },
+  });
+});
+afterAll(() => environment.cleanup());
 
-export const buildGet = path => database => getDocFromServer(doc(database, path));
+export const buildGet = path => database => getDoc(doc(database, path));
 export const buildSet = (path, fields) => database => setDoc(doc(database, path), fields);
 export const buildUpdate = (path, fields) => database => updateDoc(doc(database, path), fields);
 export const buildDelete = path => database => deleteDoc(doc(database, path));
 export const buildList =
   (collectionName, ...filters) =>
   database =>
-    getDocsFromServer(
+    getDocs(
       query(collection(database, collectionName), ...filters.map(filter => where(...filter))),
     );
 
@@ -89,46 +75,7 @@ export const buildList =
  */
 export function describeRules(tableTitle, tableDocuments, rows) {
   describe(`rules: ${tableTitle}`, () => {
-    let environment;
-    let databases;
-
-    const storeDocuments = documents =>
-      environment.withSecurityRulesDisabled(async context => {
-        const database = context.firestore();
-        const batch = writeBatch(database);
-        for (const [path, fields] of Object.entries(documents)) {
-          fields ? batch.set(doc(database, path), fields) : batch.delete(doc(database, path));
-        }
-        await batch.commit();
-      });
-
-    beforeAll(async () => {
-      setLogLevel('silent');
-      environment = await initializeTestEnvironment({
-        projectId: 'demo-rules',
-        firestore: {
-          host: LOOPBACK_HOST,
-          port: getStackPorts().firestore,
-          rules: readFileSync(`${getStackDirectory()}/firestore.rules`, 'utf8'),
-        },
-      });
-      await environment.clearFirestore();
-      databases = Object.fromEntries(
-        ACTORS.map(actor => {
-          const claims = {
-            role: ACTOR_ROLES[actor],
-            academyId: ACADEMY_IDS[actor] ?? 'academy',
-            childIds: ACTOR_ROLES[actor] === 'parent' ? ['player'] : [],
-          };
-          const context =
-            actor === 'signedOut'
-              ? environment.unauthenticatedContext()
-              : environment.authenticatedContext(actor, claims);
-          return [actor, context.firestore()];
-        }),
-      );
-    });
-    afterAll(() => environment.cleanup());
+    beforeAll(() => environment.clearFirestore());
 
     for (const [title, runOperation, expectedActors, rowDocuments] of rows) {
       test(title, async () => {

@@ -1,7 +1,7 @@
 import { extractCode } from '../../../dev/mail/inbox';
 import { callAs } from '../../../dev/testing/calls';
 import { generateTestEmail, readLatestMessage } from '../../../dev/testing/mail';
-import { ACTORS, STAFF, VIEWERS } from '../../../firestore/__tests__/rulesTable';
+import { ACTORS, STAFF, VIEWERS } from '../../../firestore/__tests__/actors';
 import { usersCollection } from '../../../src/domain/account/user';
 import { EMPTY_GROUP_EDIT } from '../academy/__tests__/support';
 import { getDocumentRef } from '../core/firebase';

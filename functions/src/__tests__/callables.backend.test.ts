@@ -1,6 +1,6 @@
 import { callAs, SERVER_HANDLERS } from '../../../dev/testing/calls';
 import { loadFunctionParameters } from '../../../dev/testing/functionParameters';
-import { ACTORS } from '../../../firestore/__tests__/rulesTable';
+import { ACTORS } from '../../../firestore/__tests__/actors';
 import { getAdminAuth } from '../core/firebase';
 import { createCallableFixture } from './callableFixture';
 import { CALLABLE_TABLE } from './callableTable';
