@@ -5,7 +5,7 @@ import { createServer } from 'node:net';
 import path from 'node:path';
 import { LOOPBACK_HOST } from '../config';
 
-export function findExecutable(...names: string[]): string | undefined {
+function findExecutable(...names: string[]): string | undefined {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   return names
     .flatMap(name => directories.map(directory => path.resolve(directory, name)))

@@ -10,7 +10,7 @@ interface SessionInput {
   isPlanned?: boolean;
 }
 
-export async function submitSessionForm(
+async function submitSessionForm(
   page: Page,
   { type = 'Court', durationMin, rpe, date, startTime, isPlanned }: SessionInput,
 ): Promise<void> {

@@ -10,7 +10,7 @@ function createNetworkError(): TypeError {
 }
 
 /** Delays or fails one request according to the panel's network setting. */
-export async function applyNetworkSetting(): Promise<void> {
+async function applyNetworkSetting(): Promise<void> {
   while (networkSetting.getValue() === 'stalled') {
     await waitForDelay(STALL_POLL_INTERVAL_MS);
   }

@@ -3,7 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { createCallError } from './errors';
 import { getDatabase, getDocumentRef } from './firebase';
 
-export const rateLimitsCollection = { name: 'rateLimits' };
+const rateLimitsCollection = { name: 'rateLimits' };
 
 export interface RateLimit {
   name: string;

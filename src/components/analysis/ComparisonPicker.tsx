@@ -9,7 +9,7 @@ import { useViewablePlayers } from '../../hooks/common/usePlayers';
 import { usePlayerVideos } from '../../hooks/video/useVideos';
 import { spacing } from '../../theme';
 import { Button, Chip, EmptyState, ListRow, QueryState, Row } from '../ui';
-import { PlayerPickerSheet } from '../video/PlayerPickerSheet';
+import { PlayerPickerSheet } from '../academy/PlayerPickerSheet';
 import { VideoThumbnail } from '../video/VideoThumbnail';
 
 interface Props {

@@ -14,7 +14,7 @@ import {
   Row,
   Sheet,
 } from '../ui';
-import { PlayerPickerSheet } from '../video/PlayerPickerSheet';
+import { PlayerPickerSheet } from '../academy/PlayerPickerSheet';
 
 function AttachedDaysSheet({
   days,

@@ -10,7 +10,7 @@ import { useDraftActions } from '../../hooks/video/useDraftActions';
 import { colors, radii } from '../../theme';
 import { AppText, Avatar, Button, Card, Column, ConfirmationPrompt, IconButton, Row } from '../ui';
 import { OverLimitNotice } from './OverLimitNotice';
-import { PlayerPickerSheet } from './PlayerPickerSheet';
+import { PlayerPickerSheet } from '../academy/PlayerPickerSheet';
 import { StrokeField } from './StrokeField';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { Lineup } from '../../hooks/video/useCapture';
 import { Chip, Row, Section } from '../ui';
-import { SearchSheet } from './SearchSheet';
+import { SearchSheet } from '../academy/SearchSheet';
 
 /** The group that is being filmed. Tapping a name films that player next. */
 export function LineupFields({ lineup }: { lineup: Lineup }): ReactNode {

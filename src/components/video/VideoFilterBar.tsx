@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { VideoFilter } from '../../domain/video/videos';
 import { spacing } from '../../theme';
 import { Chip, Row } from '../ui';
-import { PlayerPickerSheet } from './PlayerPickerSheet';
+import { PlayerPickerSheet } from '../academy/PlayerPickerSheet';
 import { STROKE_OPTIONS } from './StrokeField';
 
 interface Props {

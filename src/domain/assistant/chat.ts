@@ -6,7 +6,7 @@ import { dayStatusSchema } from '../readiness/schemas';
 
 export const MEDICAL_NOTE = 'This is general guidance, not medical advice.';
 export const ASSISTANT_UNAVAILABLE_MESSAGE = 'Assistant unavailable, try again';
-export const CONTEXT_DAY_COUNT = 7;
+const CONTEXT_DAY_COUNT = 7;
 /** Longer than the server's default model timeout, so that the server's answer arrives first. */
 export const MODEL_CALL_TIMEOUT_MS = 45_000;
 

@@ -1,4 +1,4 @@
-export const UNREACHABLE_MESSAGE = "Can't reach the server. Check your connection and try again.";
+const UNREACHABLE_MESSAGE = "Can't reach the server. Check your connection and try again.";
 const UNEXPECTED_MESSAGE = 'Something went wrong. Please try again.';
 
 /**

@@ -27,7 +27,7 @@ export type BiometricDay = RecordOf<typeof biometricDaySchema>;
  * `healthSyncs/{playerId}`, committed atomically with the changed days. It is the only document of
  * a sync that has a trigger, so a sync recomputes readiness once.
  */
-export const healthSyncSchema = z.object({
+const healthSyncSchema = z.object({
   playerId: idSchema,
   earliestChangedDate: dateKeySchema,
   updatedAt: instantSchema,

@@ -9,7 +9,7 @@ export interface Reminder {
 export type ReminderPermission = 'undetermined' | 'granted' | 'denied';
 
 /** iOS discards pending notifications beyond this count. */
-export const MAX_PENDING_REMINDER_COUNT = 64;
+const MAX_PENDING_REMINDER_COUNT = 64;
 
 export interface ReminderGroup {
   userId: string;

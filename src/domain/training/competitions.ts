@@ -4,7 +4,7 @@ import type { Competition } from './schemas';
 
 type CompetitionDates = Pick<Competition, 'startDate' | 'endDate'>;
 
-export function getCompetitionEndDate({ startDate, endDate }: CompetitionDates): DateKey {
+function getCompetitionEndDate({ startDate, endDate }: CompetitionDates): DateKey {
   return endDate ?? startDate;
 }
 

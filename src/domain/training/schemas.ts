@@ -47,7 +47,7 @@ export const sessionDetailsSchema = sessionSchema.pick({
 export type SessionDetails = z.infer<typeof sessionDetailsSchema>;
 
 /** `groupPlans/{groupId}_{planId}`. Each player of the group gets `sessions/{playerId}_{planId}`. */
-export const groupPlanSchema = sessionDetailsSchema.extend({ groupId: idSchema });
+const groupPlanSchema = sessionDetailsSchema.extend({ groupId: idSchema });
 
 /** `skippedSessions/{sourceId}`: the player did not play a planned session or competition day. */
 export const skippedSessionSchema = z.object({
