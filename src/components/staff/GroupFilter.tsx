@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { Group } from '../../domain/academy/groups';
 import { Chip, Row } from '../ui';
-import { SearchSheet } from '../video/SearchSheet';
+import { SearchSheet } from '../academy/SearchSheet';
 
 const ALL_GROUPS_OPTION = { id: '', displayName: 'All groups' };
 
