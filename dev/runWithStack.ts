@@ -7,6 +7,12 @@ import { runStack } from './stack/runStack';
 const command = process.argv.slice(2).join(' ');
 process.env.RALLYFORM_PORT ??= String(TEST_BASE_PORT);
 
+if (command) {
+  // A zone where it is morning keeps the date from changing during the run. Etc/GMT signs are inverted.
+  const hoursBehindUtc = new Date().getUTCHours() - 11;
+  process.env.TZ = `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
 void runStack(async () => {
   if (!command) {
     console.log(`The backend is ready: RALLYFORM_PORT=${process.env.RALLYFORM_PORT}`);
