@@ -50,7 +50,7 @@ const coachRequestSchema = z.object({
   displayName: displayNameSchema,
   email: z.string(),
   /** False after a password sign-up, which accepts any address. */
-  isEmailVerified: z.boolean(),
+  isEmailVerified: z.boolean().default(false),
   createdAt: instantSchema,
 });
 export type CoachRequest = RecordOf<typeof coachRequestSchema>;
