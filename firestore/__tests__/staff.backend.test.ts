@@ -21,7 +21,12 @@ const serverDocuments = {
 };
 
 describeRules('attendance and assessments', serverDocuments, [
-  ['list attendance by groupId', buildList('attendance', groupFilter, ['date', '==', date]), STAFF],
+  [
+    "list the attendance of a group's players",
+    buildList('attendance', groupFilter, ['isInGroup', '==', true]),
+    STAFF,
+  ],
+  ["list a group's attendance with former players", buildList('attendance', groupFilter), []],
   ['list attendance by playerId', buildList('attendance', playerFilter), VIEWERS],
   ['list groupAssessments by groupId', buildList('groupAssessments', groupFilter), STAFF],
   ['list playerAssessments by playerId', buildList('playerAssessments', playerFilter), STAFF],

@@ -1,7 +1,7 @@
     // Attendance, group assessments and injury alerts
 
     match /attendance/{id} {
-      allow list: if isGroupStaff(resource.data.groupId);
+      allow list: if isGroupStaff(resource.data.groupId) && resource.data.isInGroup == true;
       allow list: if isViewer(resource.data.playerId);
     }
 

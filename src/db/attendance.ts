@@ -27,6 +27,7 @@ export function buildGroupAttendanceQuery(groupId: string, date: DateKey): Query
     filters: [
       ['groupId', '==', groupId],
       ['date', '==', date],
+      ['isInGroup', '==', true],
     ],
   };
 }

@@ -21,6 +21,7 @@ import { playerSummariesCollection } from '../../../src/domain/players/summary';
 import { createRefusal } from '../core/errors';
 import { getDatabase, getDocumentRef, readRecord, readRecords } from '../core/firebase';
 import { ALL_ROLES, createUserHandler } from '../core/handlers';
+import { hideAllAttendance } from '../staff/attendanceAccess';
 import { removeFormerStaffFromVideos } from '../video/derivedFields';
 import { readPlayerAccess, writeGroup, writeGroupChanges } from './accessLists';
 import { assertIsDirector } from './callerChecks';
@@ -174,6 +175,7 @@ export async function removeMembership(memberId: string, caller: User): Promise<
 
   const user = await readRecord(usersCollection, memberId);
   if (user?.role === 'player' && !user.academyId) {
+    await hideAllAttendance(memberId);
     await deleteUpcomingPlans(memberId, toZonedDateKey(Date.now(), user.timeZone));
   }
   await syncClaims(memberId);

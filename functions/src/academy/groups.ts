@@ -18,6 +18,7 @@ import {
 import { type Academy, membersCollection } from '../../../src/domain/academy/membership';
 import { groupAssessmentsCollection } from '../../../src/domain/groupAssessments/schemas';
 import { groupPlansCollection } from '../../../src/domain/training/schemas';
+import type { User } from '../../../src/domain/account/user';
 import { drainQuery } from '../core/drainQuery';
 import { createRefusal } from '../core/errors';
 import {
@@ -29,6 +30,7 @@ import {
 } from '../core/firebase';
 import { requireGroupStaff } from '../core/groupAccess';
 import { createUserHandler, STAFF_ROLES } from '../core/handlers';
+import { setAttendanceMembership } from '../staff/attendanceAccess';
 import { removeFormerStaffFromVideos } from '../video/derivedFields';
 import { readPlayerAccess, writeGroupChanges } from './accessLists';
 import { assertIsDirector, requireAcademyStaff } from './callerChecks';
@@ -148,6 +150,15 @@ async function saveGroup(
   return changes;
 }
 
+function syncGroupRecords(change: GroupChange, user: User): Promise<unknown> {
+  const { before, after } = change;
+  return Promise.all([
+    syncGroupPlans(change, user),
+    setAttendanceMembership(after.id, subtractIds(before.playerIds, after.playerIds), false),
+    setAttendanceMembership(after.id, subtractIds(after.playerIds, before.playerIds), true),
+  ]);
+}
+
 export const saveGroupHandler = createUserHandler(
   saveGroupCallable,
   STAFF_ROLES,
@@ -156,7 +167,7 @@ export const saveGroupHandler = createUserHandler(
       saveGroup(edit, user.id, transaction),
     );
     await removeFormerStaffFromVideos(mergeIds(...changes.map(listAffectedPlayerIds)));
-    await Promise.all(changes.map(change => syncGroupPlans(change, user)));
+    await Promise.all(changes.map(change => syncGroupRecords(change, user)));
     return { groupId: changes[0].after.id };
   },
 );

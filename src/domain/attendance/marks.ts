@@ -37,7 +37,16 @@ export function getAttendanceId({ playerId, groupId, date }: Attendance): string
 function buildAttendance(groupId: string, date: DateKey, mark: AttendanceMark): Attendance {
   const { playerId, explicitStatus, markedAt, allPresentAt } = mark;
   const status = explicitStatus ?? (allPresentAt > markedAt ? 'present' : null);
-  return { playerId, groupId, date, explicitStatus, markedAt, allPresentAt, status };
+  return {
+    playerId,
+    groupId,
+    date,
+    explicitStatus,
+    markedAt,
+    allPresentAt,
+    status,
+    isInGroup: true,
+  };
 }
 
 export function listChangedAttendance({ groupId, date, marks }: AttendanceChange): Attendance[] {

@@ -26,6 +26,8 @@ const attendanceSchema = attendanceMarkSchema.extend({
   groupId: idSchema,
   date: dateKeySchema,
   status: attendanceStatusSchema.nullable(),
+  /** False once the player has left the group, whose staff then cannot read the record. */
+  isInGroup: z.boolean(),
 });
 export type Attendance = z.infer<typeof attendanceSchema>;
 

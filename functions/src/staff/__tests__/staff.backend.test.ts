@@ -92,6 +92,40 @@ test.concurrent(
 );
 
 test.concurrent(
+  "a group's staff can read a player's marks only while the player is in it",
+  async () => {
+    const { groupId, playerIds, callAsCoach, callAsDirector } = await createFixture(1);
+    const [playerId] = playerIds;
+    const expectMembership = async isInGroup =>
+      expect(await listPlayerFields('attendance', playerId)).toMatchObject([
+        { status: 'absent', isInGroup },
+      ]);
+    const editGroup = changes =>
+      callAsDirector('saveGroup', {
+        groupId,
+        name: null,
+        addedCoachIds: [],
+        removedCoachIds: [],
+        addedPlayerIds: [],
+        removedPlayerIds: [],
+        isMove: false,
+        ...changes,
+      });
+    await callAsCoach('saveAttendance', {
+      groupId,
+      date,
+      marks: [buildMark(playerId, 'absent', 1)],
+    });
+    await editGroup({ removedPlayerIds: playerIds });
+    await expectMembership(false);
+    await editGroup({ addedPlayerIds: playerIds });
+    await expectMembership(true);
+    await callAsDirector('removeMember', { memberId: playerId });
+    await expectMembership(false);
+  },
+);
+
+test.concurrent(
   'only its coach changes an assessment, and the player copies follow each change',
   async () => {
     const { groupId, playerIds, callAsCoach, callAsDirector } = await createFixture(3);
