@@ -1,10 +1,10 @@
 import {
   copyFileSync,
   mkdirSync,
-  readdirSync,
   readFileSync,
   symlinkSync,
-  watch,
+  unwatchFile,
+  watchFile,
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
@@ -13,6 +13,7 @@ import { LOOPBACK_HOST, type Ports } from '../config';
 import type { DevServer } from '../servers/loopback';
 import { ROOT_DIRECTORY } from './environment';
 
+const RULES_PATH = path.join(ROOT_DIRECTORY, 'firestore.rules');
 const EMULATOR_NAMES = ['auth', 'functions', 'hub', 'logging', 'eventarc', 'tasks'] as const;
 
 function formatEnvironmentFile(valueSets: Record<string, string>[]): string {
@@ -20,18 +21,6 @@ function formatEnvironmentFile(valueSets: Record<string, string>[]): string {
     .flatMap(Object.entries)
     .map(([name, value]) => `${name}=${JSON.stringify(value)}\n`)
     .join('');
-}
-
-function writeRules(projectDirectory: string): void {
-  const rulesDirectory = path.join(ROOT_DIRECTORY, 'firestore/rules');
-  const sections = readdirSync(rulesDirectory)
-    .filter(name => name.endsWith('.rules'))
-    .sort()
-    .map(name => readFileSync(path.join(rulesDirectory, name), 'utf8'));
-  writeFileSync(
-    path.join(projectDirectory, 'firestore.rules'),
-    `rules_version = '2';\n\nservice cloud.firestore {\n  match /databases/{database}/documents {\n${sections.join('\n')}  }\n}\n`,
-  );
 }
 
 /**
@@ -92,12 +81,10 @@ export async function prepareEmulatorProject(
     'junction',
   );
 
-  writeRules(projectDirectory);
-  let rulesTimer: NodeJS.Timeout | number | undefined;
-  const rulesWatcher = watch(path.join(ROOT_DIRECTORY, 'firestore/rules'), () => {
-    clearTimeout(rulesTimer);
-    rulesTimer = setTimeout(() => writeRules(projectDirectory), 1500);
-  });
+  const copyRules = (): void =>
+    writeProjectFile('firestore.rules', readFileSync(RULES_PATH, 'utf8'));
+  copyRules();
+  watchFile(RULES_PATH, { interval: 1000 }, copyRules);
   const build = await context({
     entryPoints: [path.join(ROOT_DIRECTORY, 'functions/src/index.ts')],
     outfile: path.join(projectDirectory, 'functions/lib/index.js'),
@@ -108,7 +95,7 @@ export async function prepareEmulatorProject(
   await build.rebuild();
   await build.watch();
   return async () => {
-    rulesWatcher.close();
+    unwatchFile(RULES_PATH);
     await build.dispose();
   };
 }

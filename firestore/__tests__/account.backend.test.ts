@@ -1,5 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 import {
   buildDelete,
   buildGet,
@@ -42,9 +41,5 @@ describeRules(
 );
 
 test('only isSignedIn tests for a token, so no rule accepts a revoked one', () => {
-  const rulesDirectory = path.join(__dirname, '../rules');
-  const rules = readdirSync(rulesDirectory).map(name =>
-    readFileSync(path.join(rulesDirectory, name), 'utf8'),
-  );
-  expect(rules.join('').match(/request\.auth != null/g)).toHaveLength(1);
+  expect(readFileSync('firestore.rules', 'utf8').match(/request\.auth != null/g)).toHaveLength(1);
 });

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { fieldOverrides, indexes } from '../../firestore.indexes.json';
 import { listClientQueries } from './clientQueries';
 import { listServerQueries } from './serverQueries';
@@ -78,7 +79,10 @@ test('the app builds filtered queries only in src/db', () => {
 });
 
 describe('collections', () => {
-  const ruleNames = listMatches(readSourceFiles('firestore/rules', /\.rules$/), /match \/(\w+)\//g);
+  const ruleNames = listMatches(
+    [{ text: readFileSync('firestore.rules', 'utf8') }],
+    /match \/(\w+)\//g,
+  );
   const definedNames = listMatches(
     ['src/domain', 'functions/src'].flatMap(directory => readSourceFiles(directory)),
     /(?:defineCollection\(\s*|(?:Collection = |Ref\(\s*)\{ name: )'(\w+)'/g,

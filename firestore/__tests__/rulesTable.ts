@@ -17,7 +17,7 @@ import {
   writeBatch,
 } from 'firebase/firestore/lite';
 import { LOOPBACK_HOST } from '../../dev/config';
-import { getStackDirectory, getStackPorts } from '../../dev/stack/environment';
+import { getStackPorts } from '../../dev/stack/environment';
 import { ACTORS, BASE_DOCUMENTS, buildActorUser, buildToken, VIEWERS } from './actors';
 
 export { ACTORS, buildActorUser, STAFF, VIEWERS } from './actors';
@@ -49,7 +49,7 @@ function storeDocuments(documents) {
 let environment;
 beforeAll(async () => {
   setLogLevel('silent');
-  const rules = readFileSync(`${getStackDirectory()}/firestore.rules`, 'utf8');
+  const rules = readFileSync('firestore.rules', 'utf8');
   environment = await initializeTestEnvironment({
     projectId,
     firestore: { host: LOOPBACK_HOST, port, rules },
