@@ -81,7 +81,7 @@ test('the app builds filtered queries only in src/db', () => {
 describe('collections', () => {
   const ruleNames = listMatches(
     [{ text: readFileSync('firestore.rules', 'utf8') }],
-    /match \/(\w+)\//g,
+    /match \/(?!databases)(\w+)\//g,
   );
   const definedNames = listMatches(
     ['src/domain', 'functions/src'].flatMap(directory => readSourceFiles(directory)),
