@@ -27,6 +27,8 @@ export function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     findExecutable(
+      // The headless shell opens no browser window per test device, which makes it the quickest.
+      'chromium-headless-shell',
       'chromium',
       'chromium-browser',
       'google-chrome',
