@@ -126,6 +126,8 @@ test('an angle drawn offline reads 120° and stays on its pixels at any size and
   const misplacedPoint = await findPoint([0.8, 0.6]);
   for (const { x, y } of [squares[0], squares[1], misplacedPoint]) {
     await page.mouse.click(x, y);
+    // An error line under the picture would resize it between two taps.
+    await expect(page.getByRole('alert')).toHaveCount(0);
   }
   await dragPointer(page, misplacedPoint, squares[2]);
   await expectAngleOnFigure(page);

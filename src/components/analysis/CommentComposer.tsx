@@ -30,7 +30,8 @@ export function CommentComposer({ video, playback, draft, onClose }: Props): Rea
   const { target, editor } = draft;
   const initialText = target.kind === 'edit' ? target.comment.text : '';
   const [text, setText] = useState(initialText);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  // Only the message of the last save shows. A new one would resize the picture during drawing.
+  const [submittedMessage, setSubmittedMessage] = useState<string | null>();
   const [isDiscardPromptOpen, setIsDiscardPromptOpen] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const inputRef = useRef<TextInput>(null);
@@ -42,7 +43,7 @@ export function CommentComposer({ video, playback, draft, onClose }: Props): Rea
   const validationMessage = validateComment(content);
   const hasChanges = content.text !== initialText || editor.history.length > 0;
   const save = useAction(async () => {
-    setIsSubmitted(true);
+    setSubmittedMessage(validationMessage);
     if (!validationMessage) {
       await saveComment(target, content, playback.getAtMs());
       showToast(`${label} saved`);
@@ -68,7 +69,7 @@ export function CommentComposer({ video, playback, draft, onClose }: Props): Rea
           placeholder={target.kind === 'reply' ? 'Write a reply' : 'Comment on this frame'}
           value={text}
           onChange={setText}
-          errorMessage={isSubmitted ? validationMessage : undefined}
+          errorMessage={validationMessage === submittedMessage ? validationMessage : undefined}
         />
         <ErrorBanner message={save.errorMessage} />
         <Row>
